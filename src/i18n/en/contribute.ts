@@ -1,0 +1,3 @@
+export const contribute = {
+  title: 'Add a place',
+} as const;

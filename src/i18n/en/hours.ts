@@ -1,0 +1,3 @@
+export const hours = {
+  title: 'Hours',
+} as const;

@@ -1,0 +1,3 @@
+export const iqamah = {
+  title: 'Iqamah',
+} as const;

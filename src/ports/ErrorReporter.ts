@@ -1,0 +1,2 @@
+/** Records an unexpected error in the on-device crash log. Never throws. */
+export type ErrorReporter = (error: unknown) => void;
