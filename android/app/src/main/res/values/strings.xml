@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">GabayHalal</string>
+    <string name="app_name">Gabay Halal</string>
 </resources>
