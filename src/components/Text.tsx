@@ -1,0 +1,31 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import type { ColorName } from '../styles/colors';
+import { useColors } from '../styles/theme';
+import { typography, type TextVariant } from '../styles/tokens';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: Props) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
