@@ -29,6 +29,12 @@ func (output printer) printLines(text string) {
 	}
 }
 
+func (output printer) printWarnings(warnings []string) {
+	for _, warning := range warnings {
+		output.printLine("Warning: %s", warning)
+	}
+}
+
 func (output printer) printError(err error) {
 	output.printLines("Error: " + strings.ReplaceAll(err.Error(), "\t", "  "))
 }
@@ -53,6 +59,16 @@ func (output printer) printTable(rows [][]string) {
 func (output printer) printFieldChanges(changes []directory.FieldChange) {
 	for _, change := range changes {
 		output.printLine("    %s: %q -> %q", change.Field, change.Before, change.After)
+	}
+}
+
+// printIqamahDiff writes one indented line for each removed or added row.
+func (output printer) printIqamahDiff(diff directory.IqamahDiff) {
+	for _, row := range diff.Removed {
+		output.printLine("    - %s", &row)
+	}
+	for _, row := range diff.Added {
+		output.printLine("    + %s", &row)
 	}
 }
 

@@ -44,7 +44,11 @@ func Run(ctx context.Context, arguments []string, environment Environment) int {
 	places := newPlacesCommand(environment)
 	root.AddCommand(
 		newMigrateCommand(environment),
+		newServeCommand(environment),
 		places,
+		newPublishCommand(environment),
+		newVersionsCommand(environment),
+		newRollbackCommand(environment),
 	)
 	addEditorCommands(environment, root, places)
 
@@ -75,11 +79,7 @@ func (environment Environment) withSession(
 	run func(ctx context.Context, session *session, arguments []string) error,
 ) func(*cobra.Command, []string) error {
 	return func(command *cobra.Command, arguments []string) error {
-		settings, err := config.Load(environment.Variables)
-		if err != nil {
-			return err
-		}
-		database, err := store.Open(settings.DatabaseURL, settings.DatabasePoolSize)
+		settings, database, err := environment.openStore()
 		if err != nil {
 			return err
 		}
@@ -95,4 +95,13 @@ func (environment Environment) withSession(
 			now:    environment.Now(),
 		}, arguments)
 	}
+}
+
+func (environment Environment) openStore() (config.Config, *store.Store, error) {
+	settings, err := config.Load(environment.Variables)
+	if err != nil {
+		return settings, nil, err
+	}
+	database, err := store.Open(settings.DatabaseURL, settings.DatabasePoolSize)
+	return settings, database, err
 }

@@ -6,6 +6,9 @@ import "time"
 // The empty Date means that there is none.
 type Date string
 
+// MaxDate compares as later than any other date.
+const MaxDate Date = "9999-12-31"
+
 var manilaZone = time.FixedZone("Asia/Manila", 8*60*60)
 
 // NewDate returns the date that instant has in its own location.

@@ -1,6 +1,7 @@
 package directory
 
 import (
+	"cmp"
 	"fmt"
 	"regexp"
 	"slices"
@@ -57,6 +58,11 @@ func GetDefaultDays(prayer api.Prayer) []int {
 		return []int{int(time.Friday)}
 	}
 	return []int{0, 1, 2, 3, 4, 5, 6}
+}
+
+// GetLastDate returns ValidTo, or MaxDate for an open-ended rule.
+func (row *IqamahTime) GetLastDate() Date {
+	return cmp.Or(row.ValidTo, MaxDate)
 }
 
 // FormatTime returns the clock time, or the offset as "+5".

@@ -73,3 +73,16 @@ func IndexPlaces(places []Place) map[string]*Place {
 	}
 	return placesByID
 }
+
+// ResolveMerges follows MergedIntoID from id to the place that was kept. It
+// returns nil if id is unknown or the merges form a cycle.
+func ResolveMerges(placesByID map[string]*Place, id string) *Place {
+	for range len(placesByID) {
+		place := placesByID[id]
+		if place == nil || place.MergedIntoID == "" {
+			return place
+		}
+		id = place.MergedIntoID
+	}
+	return nil
+}

@@ -98,7 +98,6 @@ func scanPlaces(query *gorm.DB) ([]directory.Place, error) {
 		place.Badges = directory.ConvertStrings[api.Badge](badges)
 		place.SourceCheckedAt = directory.NewDate(sourceCheckedAt)
 		place.MergedIntoID = mergedIntoID.String
-		place.UpdatedAt = place.UpdatedAt.UTC()
 		return err
 	})
 }

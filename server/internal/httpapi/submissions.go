@@ -1,0 +1,56 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"io"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"gabayhalal/server/api"
+	"gabayhalal/server/internal/submission"
+)
+
+const (
+	maxBodyBytes = 64 << 10
+	// insertTimeout is below the app's timeout of 15 s.
+	insertTimeout = 10 * time.Second
+)
+
+// SubmissionSink commits a submission, and ignores an id that it already has.
+type SubmissionSink interface {
+	InsertSubmission(ctx context.Context, submission *api.Submission) error
+}
+
+func newSubmissionHandler(sink SubmissionSink, logger *slog.Logger) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		body, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, maxBodyBytes))
+		if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+			abortWithError(c, http.StatusRequestEntityTooLarge, api.ErrorCodeBodyTooLarge, "The body exceeds 64 KB.")
+			return
+		}
+		if err != nil {
+			// The connection broke or timed out, so the submission itself may be valid.
+			abortAsUnavailable(c, api.ErrorCodeUnavailable, "The body did not arrive completely.", defaultRetryDelay)
+			return
+		}
+		parsed, refusal := submission.Parse(body)
+		if refusal != nil {
+			abortWithError(c, http.StatusBadRequest, api.ErrorCodeInvalidRequest, refusal.Message, refusal.Fields...)
+			return
+		}
+
+		// Cancelling a statement discards its connection, so a disconnecting client does not cancel it.
+		ctx, cancel := context.WithTimeout(context.WithoutCancel(c.Request.Context()), insertTimeout)
+		defer cancel()
+		if err := sink.InsertSubmission(ctx, parsed); err != nil {
+			logger.Error("submission not stored", "error", err)
+			abortAsUnavailable(c, api.ErrorCodeUnavailable, "The submission was not stored.", defaultRetryDelay)
+			return
+		}
+		c.JSON(http.StatusCreated, api.SubmissionReceipt{ID: parsed.ID})
+	}
+}
