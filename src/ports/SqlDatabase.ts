@@ -13,3 +13,5 @@ export interface SqlDatabase {
   /** Deletes the database file. The next call opens an empty database. */
   deleteFile(): Promise<void>;
 }
+
+export type SqlReader = Pick<SqlDatabase, 'query'>;

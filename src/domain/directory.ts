@@ -1,0 +1,43 @@
+import type {
+  Badge,
+  Category,
+  Coordinates,
+  DirectoryVersion,
+  Place,
+  Province,
+} from './types';
+
+export interface DirectoryMeta extends DirectoryVersion {
+  /** ISO 8601 date-time. */
+  downloadedAt: string;
+}
+
+/** Every given condition must hold. */
+export interface PlaceFilter {
+  category?: Category;
+  province?: Province;
+  city?: string;
+  /** A place needs all of them. `all_halal` satisfies `halal_options`. */
+  badges?: readonly Badge[];
+}
+
+export interface PlaceQuery extends PlaceFilter {
+  text?: string;
+  /** Orders by distance from this point instead of by relevance and name. */
+  origin?: Coordinates;
+}
+
+export interface PageRange {
+  offset: number;
+  limit: number;
+}
+
+export interface PlacePage {
+  places: Place[];
+  /** Number of matches on all pages. */
+  totalCount: number;
+  /** Set when `text` matched nothing and this text was searched instead. */
+  correctedText?: string;
+}
+
+export type MapPoint = Pick<Place, 'id' | 'category' | 'city' | 'lat' | 'lng'>;

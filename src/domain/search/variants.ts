@@ -1,0 +1,117 @@
+import type { Category } from '../types';
+
+// Entries are written as `splitWords` returns them. They apply to queries only,
+// so a change needs no index rebuild.
+
+/** Each group holds spellings, abbreviations and translations of one term. */
+export const VARIANT_GROUPS: readonly (readonly string[])[] = [
+  // Localities
+  ['cagayan de oro', 'cdo'],
+  ['quezon city', 'qc'],
+  ['general santos', 'gensan', 'gen santos'],
+  ['metro manila', 'ncr', 'national capital region'],
+  ['manila', 'maynila'],
+  ['bonifacio global city', 'bgc'],
+  ['zamboanga', 'zambo'],
+  ['cotabato', 'kutawato', 'north cotabato'],
+  ['davao de oro', 'compostela valley', 'comval'],
+  ['camarines sur', 'camsur'],
+  // Address words
+  ['santa', 'sta'],
+  ['santo', 'sto'],
+  ['general', 'gen', 'heneral'],
+  ['barangay', 'brgy', 'bgy'],
+  ['poblacion', 'pob'],
+  ['avenue', 'ave'],
+  ['boulevard', 'blvd'],
+  ['highway', 'hwy'],
+  ['street', 'st'],
+  ['road', 'rd'],
+  ['center', 'centre', 'sentro'],
+  // Arabic words in Latin letters
+  ['mosque', 'masjid', 'masjed', 'masgid', 'masgit', 'moske', 'mosk', 'مسجد'],
+  ['musalla', 'musallah', 'musholla', 'mushalla'],
+  ['noor', 'nur', 'nour', 'nor'],
+  ['alnoor', 'alnur', 'annur', 'annoor'],
+  ['muhammad', 'mohammad', 'mohammed', 'muhammed', 'mohamad'],
+  ['abubakar', 'abu bakar', 'abu bakr', 'abubakr', 'abubacar'],
+  ['omar', 'umar'],
+  ['othman', 'uthman', 'usman', 'osman'],
+  ['salam', 'salaam'],
+  ['rahma', 'rahmah'],
+  ['baraka', 'barakah'],
+  ['madrasa', 'madrasah', 'madrassa'],
+  // Dishes and trades
+  ['pastil', 'pater', 'patil', 'patir'],
+  ['carinderia', 'karinderya', 'karinderia', 'carenderia', 'karenderya'],
+  ['tiyula', 'tiula', 'tyula'],
+  ['piyanggang', 'pianggang', 'pyanggang'],
+  ['piaparan', 'piyaparan', 'pyaparan'],
+  ['satti', 'satay', 'sate'],
+  ['biryani', 'biriyani', 'briyani'],
+  ['shawarma', 'shawerma'],
+  ['kebab', 'kabab', 'kebap', 'kabob'],
+  ['barbecue', 'bbq', 'barbeque'],
+  ['beef', 'baka'],
+  ['chicken', 'manok'],
+  ['goat', 'kambing'],
+  ['fish', 'isda'],
+  ['meat', 'karne'],
+  ['coffee', 'kape'],
+  ['bakery', 'bakeshop', 'panaderya', 'panaderia'],
+  ['butcher', 'meat shop', 'meatshop'],
+  ['grocery', 'grocer', 'groceries', 'groseri'],
+  ['market', 'palengke'],
+  ['guest house', 'guesthouse'],
+];
+
+/** Words that match every place of a category, whatever its name. */
+export const CATEGORY_WORDS: Record<Category, readonly string[]> = {
+  food: [
+    'food',
+    'restaurant',
+    'restaurants',
+    'resto',
+    'pagkain',
+    'kainan',
+    'restawran',
+  ],
+  mosque: [
+    'mosque',
+    'mosques',
+    'musalla',
+    'surau',
+    'langgal',
+    'prayer room',
+    'dasalan',
+    'sambahan',
+  ],
+  stay: [
+    'stay',
+    'hotel',
+    'hotels',
+    'lodging',
+    'accommodation',
+    'otel',
+    'tuluyan',
+    'matutuluyan',
+  ],
+  business: ['business', 'businesses', 'shops', 'negosyo', 'tindahan'],
+};
+
+/** Ignored in a query that has other words. */
+export const STOP_WORDS: readonly string[] = [
+  'and',
+  'at',
+  'city of',
+  'in',
+  'malapit',
+  'mga',
+  'na',
+  'near',
+  'near me',
+  'ng',
+  'of',
+  'sa',
+  'the',
+];

@@ -1,0 +1,101 @@
+import type {
+  MapPoint,
+  PageRange,
+  PlaceFilter,
+  PlacePage,
+  PlaceQuery,
+} from '../../domain/directory';
+import type {
+  Coordinates,
+  IqamahTime,
+  Place,
+  Province,
+} from '../../domain/types';
+import type { SqlReader } from '../../ports/SqlDatabase';
+import { queryDocuments } from './documents';
+import { findMapPoints, findPlaces, readPage } from './placeQueries';
+import { buildSelection } from './selection';
+
+export interface NameCount<Name extends string> {
+  name: Name;
+  placeCount: number;
+}
+
+/** Reads the saved directory. */
+export interface DirectoryRepository {
+  /** Follows a redirect, so the result's `id` can differ from `id`. */
+  getPlace(id: string): Promise<Place | null>;
+  /** Keeps the order of `ids`, omits unknown ones and follows no redirect. */
+  getPlaces(ids: readonly string[]): Promise<Place[]>;
+  getIqamahTimes(placeIds: readonly string[]): Promise<IqamahTime[]>;
+  /** Returns `id`, the id that it was merged into, or null if it was removed. */
+  resolvePlaceId(id: string): Promise<string | null>;
+  findPlaces(query: PlaceQuery, range: PageRange): Promise<PlacePage>;
+  /** Returns every place that `findPlaces` lists for `query`. */
+  findMapPoints(query: PlaceQuery): Promise<MapPoint[]>;
+  findNearest(
+    origin: Coordinates,
+    options: PlaceFilter & { limit: number },
+  ): Promise<Place[]>;
+  /** Omits provinces without a match, and sorts by name. */
+  getProvinceCounts(filter?: PlaceFilter): Promise<NameCount<Province>[]>;
+  getCityCounts(filter: PlaceFilter): Promise<NameCount<string>[]>;
+}
+
+export function createDirectoryRepository(
+  database: SqlReader,
+): DirectoryRepository {
+  function getPlaces(ids: readonly string[]): Promise<Place[]> {
+    return queryDocuments(
+      database,
+      `SELECT document FROM json_each(?) CROSS JOIN places ON places.id = value
+        CROSS JOIN place_documents USING (sort_index) ORDER BY key`,
+      [JSON.stringify(ids)],
+    );
+  }
+
+  async function resolvePlaceId(id: string): Promise<string | null> {
+    // UNION discards repeated rows, so a redirect cycle ends.
+    const [row] = await database.query<{ id: string }>(
+      `WITH RECURSIVE chain (id) AS (
+        SELECT ? UNION SELECT new_id FROM chain JOIN place_redirects ON old_id = id
+      ) SELECT id FROM chain CROSS JOIN places USING (id) LIMIT 1`,
+      [id],
+    );
+    return row?.id ?? null;
+  }
+
+  function countByColumn<Name extends string>(
+    column: 'province' | 'city',
+    filter: PlaceFilter,
+  ): Promise<NameCount<Name>[]> {
+    const { sql, params } = buildSelection(filter);
+    return database.query(
+      `SELECT ${column} AS name, count(*) AS placeCount ${sql}
+        GROUP BY ${column} HAVING name != '' ORDER BY name COLLATE NOCASE`,
+      params,
+    );
+  }
+
+  return {
+    getPlaces,
+    resolvePlaceId,
+    async getPlace(id) {
+      const currentId = await resolvePlaceId(id);
+      const [place] = currentId === null ? [] : await getPlaces([currentId]);
+      return place ?? null;
+    },
+    getIqamahTimes: placeIds =>
+      queryDocuments(
+        database,
+        'SELECT document FROM iqamah_times WHERE place_id IN (SELECT value FROM json_each(?))',
+        [JSON.stringify(placeIds)],
+      ),
+    findPlaces: (query, range) => findPlaces(database, query, range),
+    findMapPoints: query => findMapPoints(database, query),
+    findNearest: (origin, { limit, ...filter }) =>
+      readPage(database, buildSelection(filter), { offset: 0, limit }, origin),
+    getProvinceCounts: (filter = {}) => countByColumn('province', filter),
+    getCityCounts: filter => countByColumn('city', filter),
+  };
+}

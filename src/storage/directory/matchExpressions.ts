@@ -1,0 +1,44 @@
+import {
+  parseQueryTerms,
+  type QueryTerm,
+} from '../../domain/search/queryTerms';
+
+/** FTS5 expressions for one query. */
+export interface MatchExpressions {
+  /** Matches every result. */
+  all: string;
+  /** Subsets of `all`, most relevant first. The last one is `all` itself. */
+  tiers: string[];
+}
+
+function formatTerm(term: QueryTerm, isPrefix: boolean): string {
+  // Words hold only letters and digits, so quoting makes any of them plain text.
+  const alternatives = [
+    `"${term.text}"${isPrefix ? '*' : ''}`,
+    ...term.variants.map(variant => `"${variant}"`),
+  ];
+  if (term.category) {
+    alternatives.push(`category:"${term.category}"`);
+  }
+  return `(${alternatives.join(' OR ')})`;
+}
+
+/** `words` is a non-empty result of `splitQueryWords`. */
+export function buildMatchExpressions(words: string[]): MatchExpressions {
+  const terms = parseQueryTerms(words);
+  const lastTerm = terms[terms.length - 1];
+  // A listed word ranks as a whole word: "pater" is the dish before Pateros.
+  const exact = terms
+    .map(term => formatTerm(term, term === lastTerm && !term.isListed))
+    .join(' AND ');
+  const prefixed = terms.map(term => formatTerm(term, true)).join(' AND ');
+  const all =
+    words.length === 2 ? `(${prefixed}) OR "${words.join('')}"*` : prefixed;
+  const nameStart = `name:^"${words.join(' ')}"${
+    lastTerm?.isListed ? '' : '*'
+  }`;
+  return {
+    all,
+    tiers: [...new Set([nameStart, `name:(${exact})`, exact, all])],
+  };
+}

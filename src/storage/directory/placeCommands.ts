@@ -1,0 +1,151 @@
+import { getUnitVector } from '../../domain/distance';
+import {
+  getIndexedDetails,
+  getIndexedName,
+} from '../../domain/search/searchDocument';
+import { BADGES, type Badge, type Place } from '../../domain/types';
+import type { SqlCommand } from '../../ports/SqlDatabase';
+import { buildInsertCommand, mapChunks } from './insertCommands';
+
+/** Any other field of a downloaded place is dropped. */
+const PLACE_FIELDS: (keyof Place)[] = [
+  'id',
+  'category',
+  'subcategory',
+  'name',
+  'address',
+  'city',
+  'province',
+  'lat',
+  'lng',
+  'phone',
+  'website',
+  'facebook',
+  'badges',
+  'halalStatement',
+  'sourceLabel',
+  'sourceCheckedAt',
+  'hoursText',
+  'tags',
+  'updatedAt',
+];
+
+// A wholly halal place also carries the bit of "Halal options", so that filter
+// does not hide it.
+const BADGE_MASKS: Record<Badge, number> = {
+  halal_options: 0b0001,
+  all_halal: 0b0011,
+  muslim_owned: 0b0100,
+  vegetarian: 0b1000,
+};
+
+const RESET_STATEMENTS = [
+  'DELETE FROM places',
+  'DELETE FROM place_documents',
+  'DROP TABLE IF EXISTS place_search',
+  'DROP TABLE IF EXISTS search_words',
+  // The text is normalised already, so the tokenizer only has to split it.
+  `CREATE VIRTUAL TABLE place_search USING fts5(
+    name, category, details,
+    content = '', columnsize = 0, tokenize = 'ascii', prefix = '1 2 3'
+  )`,
+  'CREATE TABLE search_words (word TEXT PRIMARY KEY, place_count INTEGER) WITHOUT ROWID',
+];
+
+const FINISH_STATEMENTS = [
+  "INSERT INTO place_search (place_search) VALUES ('optimize')",
+  "CREATE VIRTUAL TABLE temp.search_vocabulary USING fts5vocab('main', 'place_search', 'row')",
+  'INSERT INTO search_words SELECT term, doc FROM temp.search_vocabulary',
+  'DROP TABLE temp.search_vocabulary',
+];
+
+interface SortablePlace {
+  place: Place;
+  indexedName: string;
+}
+
+export function getBadgeMask(badges: readonly Badge[]): number {
+  // eslint-disable-next-line no-bitwise
+  return badges.reduce((mask, badge) => mask | BADGE_MASKS[badge], 0);
+}
+
+function createSortablePlace(place: Place): SortablePlace {
+  // A badge added by a later server has no label in this release.
+  const badges = place.badges.filter(badge => BADGES.includes(badge));
+  return { place: { ...place, badges }, indexedName: getIndexedName(place) };
+}
+
+function compareNames(first: SortablePlace, second: SortablePlace): number {
+  if (first.indexedName === second.indexedName) {
+    return 0;
+  }
+  return first.indexedName < second.indexedName ? -1 : 1;
+}
+
+function buildChunkCommands(
+  chunk: SortablePlace[],
+  startIndex: number,
+): SqlCommand[] {
+  return [
+    buildInsertCommand(
+      'place_documents',
+      ['sort_index', 'document'],
+      chunk.map(({ place }, index) => [
+        startIndex + index,
+        JSON.stringify(place, PLACE_FIELDS),
+      ]),
+    ),
+    buildInsertCommand(
+      'places',
+      [
+        'sort_index',
+        'id',
+        'category',
+        'province',
+        'city',
+        'badge_mask',
+        'lat',
+        'lng',
+        'unit_x',
+        'unit_y',
+        'unit_z',
+      ],
+      chunk.map(({ place }, index) => [
+        startIndex + index,
+        place.id,
+        place.category,
+        place.province,
+        place.city,
+        getBadgeMask(place.badges),
+        place.lat,
+        place.lng,
+        ...getUnitVector(place),
+      ]),
+    ),
+    buildInsertCommand(
+      'place_search',
+      ['rowid', 'name', 'category', 'details'],
+      chunk.map(({ place, indexedName }, index) => [
+        startIndex + index,
+        indexedName,
+        place.category,
+        getIndexedDetails(place),
+      ]),
+    ),
+  ];
+}
+
+/** Returns the commands that replace all places and their search index. */
+export async function buildPlaceCommands(
+  places: Place[],
+): Promise<SqlCommand[]> {
+  const sortablePlaces = await mapChunks(places, chunk =>
+    chunk.map(createSortablePlace),
+  );
+  sortablePlaces.sort(compareNames);
+  return [
+    ...RESET_STATEMENTS.map(sql => ({ sql })),
+    ...(await mapChunks(sortablePlaces, buildChunkCommands)),
+    ...FINISH_STATEMENTS.map(sql => ({ sql })),
+  ];
+}
