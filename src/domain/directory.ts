@@ -12,6 +12,9 @@ export interface DirectoryMeta extends DirectoryVersion {
   downloadedAt: string;
 }
 
+/** Places that are open at a timestamp, or places whose hours are unknown. */
+export type HoursFilter = { openAt: number } | 'unknown';
+
 /** Every given condition must hold. */
 export interface PlaceFilter {
   category?: Category;
@@ -19,6 +22,7 @@ export interface PlaceFilter {
   city?: string;
   /** A place needs all of them. `all_halal` satisfies `halal_options`. */
   badges?: readonly Badge[];
+  hours?: HoursFilter;
 }
 
 export interface PlaceQuery extends PlaceFilter {
@@ -39,5 +43,3 @@ export interface PlacePage {
   /** Set when `text` matched nothing and this text was searched instead. */
   correctedText?: string;
 }
-
-export type MapPoint = Pick<Place, 'id' | 'category' | 'city' | 'lat' | 'lng'>;

@@ -1,10 +1,10 @@
 import type {
-  MapPoint,
   PageRange,
   PlaceFilter,
   PlacePage,
   PlaceQuery,
 } from '../../domain/directory';
+import type { MapPoint, Town } from '../../domain/map/MapPoint';
 import type {
   Coordinates,
   IqamahTime,
@@ -24,12 +24,12 @@ export interface NameCount<Name extends string> {
 /** Reads the saved directory. */
 export interface DirectoryRepository {
   /** Follows a redirect, so the result's `id` can differ from `id`. */
-  getPlace(id: string): Promise<Place | null>;
+  getPlace(id: string): Promise<Place | undefined>;
   /** Keeps the order of `ids`, omits unknown ones and follows no redirect. */
   getPlaces(ids: readonly string[]): Promise<Place[]>;
   getIqamahTimes(placeIds: readonly string[]): Promise<IqamahTime[]>;
-  /** Returns `id`, the id that it was merged into, or null if it was removed. */
-  resolvePlaceId(id: string): Promise<string | null>;
+  /** Returns the id that `id` was merged into, or else `id` itself. */
+  resolvePlaceId(id: string): Promise<string>;
   findPlaces(query: PlaceQuery, range: PageRange): Promise<PlacePage>;
   /** Returns every place that `findPlaces` lists for `query`. */
   findMapPoints(query: PlaceQuery): Promise<MapPoint[]>;
@@ -40,6 +40,8 @@ export interface DirectoryRepository {
   /** Omits provinces without a match, and sorts by name. */
   getProvinceCounts(filter?: PlaceFilter): Promise<NameCount<Province>[]>;
   getCityCounts(filter: PlaceFilter): Promise<NameCount<string>[]>;
+  /** Sorts by place count, highest first. */
+  getTowns(): Promise<Town[]>;
 }
 
 export function createDirectoryRepository(
@@ -54,7 +56,7 @@ export function createDirectoryRepository(
     );
   }
 
-  async function resolvePlaceId(id: string): Promise<string | null> {
+  async function resolvePlaceId(id: string): Promise<string> {
     // UNION discards repeated rows, so a redirect cycle ends.
     const [row] = await database.query<{ id: string }>(
       `WITH RECURSIVE chain (id) AS (
@@ -62,7 +64,7 @@ export function createDirectoryRepository(
       ) SELECT id FROM chain CROSS JOIN places USING (id) LIMIT 1`,
       [id],
     );
-    return row?.id ?? null;
+    return row?.id ?? id;
   }
 
   function countByColumn<Name extends string>(
@@ -72,7 +74,7 @@ export function createDirectoryRepository(
     const { sql, params } = buildSelection(filter);
     return database.query(
       `SELECT ${column} AS name, count(*) AS placeCount ${sql}
-        GROUP BY ${column} HAVING name != '' ORDER BY name COLLATE NOCASE`,
+        GROUP BY ${column} HAVING ${column} != '' ORDER BY ${column} COLLATE NOCASE`,
       params,
     );
   }
@@ -81,9 +83,8 @@ export function createDirectoryRepository(
     getPlaces,
     resolvePlaceId,
     async getPlace(id) {
-      const currentId = await resolvePlaceId(id);
-      const [place] = currentId === null ? [] : await getPlaces([currentId]);
-      return place ?? null;
+      const [place] = await getPlaces([await resolvePlaceId(id)]);
+      return place;
     },
     getIqamahTimes: placeIds =>
       queryDocuments(
@@ -97,5 +98,10 @@ export function createDirectoryRepository(
       readPage(database, buildSelection(filter), { offset: 0, limit }, origin),
     getProvinceCounts: (filter = {}) => countByColumn('province', filter),
     getCityCounts: filter => countByColumn('city', filter),
+    getTowns: () =>
+      database.query(
+        `SELECT city AS name, province, avg(lat) AS lat, avg(lng) AS lng, count(*) AS placeCount
+          FROM places WHERE city != '' GROUP BY province, city ORDER BY placeCount DESC`,
+      ),
   };
 }

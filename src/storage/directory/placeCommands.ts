@@ -6,6 +6,7 @@ import {
 import { BADGES, type Badge, type Place } from '../../domain/types';
 import type { SqlCommand } from '../../ports/SqlDatabase';
 import { buildInsertCommand, mapChunks } from './insertCommands';
+import { buildOpeningPeriods } from './openingPeriods';
 
 /** Any other field of a downloaded place is dropped. */
 const PLACE_FIELDS: (keyof Place)[] = [
@@ -42,6 +43,7 @@ const BADGE_MASKS: Record<Badge, number> = {
 const RESET_STATEMENTS = [
   'DELETE FROM places',
   'DELETE FROM place_documents',
+  'DELETE FROM opening_periods',
   'DROP TABLE IF EXISTS place_search',
   'DROP TABLE IF EXISTS search_words',
   // The text is normalised already, so the tokenizer only has to split it.
@@ -85,6 +87,7 @@ function compareNames(first: SortablePlace, second: SortablePlace): number {
 function buildChunkCommands(
   chunk: SortablePlace[],
   startIndex: number,
+  hoursIdsByText: Map<string | undefined, number>,
 ): SqlCommand[] {
   return [
     buildInsertCommand(
@@ -100,10 +103,12 @@ function buildChunkCommands(
       [
         'sort_index',
         'id',
+        'name',
         'category',
         'province',
         'city',
         'badge_mask',
+        'hours_id',
         'lat',
         'lng',
         'unit_x',
@@ -113,10 +118,12 @@ function buildChunkCommands(
       chunk.map(({ place }, index) => [
         startIndex + index,
         place.id,
+        place.name,
         place.category,
         place.province,
         place.city,
         getBadgeMask(place.badges),
+        hoursIdsByText.get(place.hoursText) ?? null,
         place.lat,
         place.lng,
         ...getUnitVector(place),
@@ -143,9 +150,15 @@ export async function buildPlaceCommands(
     chunk.map(createSortablePlace),
   );
   sortablePlaces.sort(compareNames);
+  const { hoursIdsByText, commands: hoursCommands } = await buildOpeningPeriods(
+    places,
+  );
   return [
     ...RESET_STATEMENTS.map(sql => ({ sql })),
-    ...(await mapChunks(sortablePlaces, buildChunkCommands)),
+    ...hoursCommands,
+    ...(await mapChunks(sortablePlaces, (chunk, startIndex) =>
+      buildChunkCommands(chunk, startIndex, hoursIdsByText),
+    )),
     ...FINISH_STATEMENTS.map(sql => ({ sql })),
   ];
 }

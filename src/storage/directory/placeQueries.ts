@@ -1,10 +1,6 @@
-import type {
-  MapPoint,
-  PageRange,
-  PlacePage,
-  PlaceQuery,
-} from '../../domain/directory';
+import type { PageRange, PlacePage, PlaceQuery } from '../../domain/directory';
 import { getUnitVector } from '../../domain/distance';
+import type { MapPoint } from '../../domain/map/MapPoint';
 import type { Coordinates, Place } from '../../domain/types';
 import type { SqlReader } from '../../ports/SqlDatabase';
 import { queryDocuments } from './documents';
@@ -65,7 +61,7 @@ export async function findMapPoints(
   const { match } = await resolveQuery(database, query);
   const { sql, params } = buildSelection(query, match?.all);
   return database.query<MapPoint>(
-    `SELECT id, places.category, city, lat, lng ${sql}`,
+    `SELECT id, places.name, places.category, city, lat, lng ${sql}`,
     params,
   );
 }

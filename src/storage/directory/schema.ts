@@ -34,10 +34,12 @@ const INITIAL_SCHEMA = [
   `CREATE TABLE places (
     sort_index INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
+    name TEXT NOT NULL,
     category TEXT NOT NULL CHECK (category IN ('food', 'mosque', 'stay', 'business')),
     province TEXT NOT NULL,
     city TEXT NOT NULL,
     badge_mask INTEGER NOT NULL,
+    hours_id INTEGER,
     lat REAL NOT NULL CHECK (lat BETWEEN -90 AND 90),
     lng REAL NOT NULL CHECK (lng BETWEEN -180 AND 180),
     unit_x REAL NOT NULL,
@@ -46,6 +48,12 @@ const INITIAL_SCHEMA = [
   ) STRICT`,
   'CREATE INDEX places_by_province ON places (province)',
   'CREATE INDEX places_by_category ON places (category)',
+  // start_minute counts from Sunday 00:00 in Asia/Manila.
+  `CREATE TABLE opening_periods (
+    hours_id INTEGER NOT NULL,
+    start_minute INTEGER NOT NULL,
+    duration_minutes INTEGER NOT NULL
+  ) STRICT`,
   `CREATE TABLE iqamah_times (
     place_id TEXT NOT NULL,
     document TEXT NOT NULL CHECK (
@@ -67,8 +75,9 @@ const INITIAL_SCHEMA = [
 
 /**
  * Entry N upgrades a database from `user_version` N to N + 1. Append, never edit.
- * After a change to the indexed text, append `DROP TABLE IF EXISTS place_search`:
- * the index is then rebuilt from the documents at the next launch.
+ * After a change to the indexed text or to the opening-hours parser, append
+ * `DROP TABLE IF EXISTS place_search`: everything derived is then rebuilt
+ * from the documents at the next launch.
  */
 const MIGRATIONS = [INITIAL_SCHEMA];
 

@@ -1,5 +1,6 @@
 import type { PlaceFilter } from '../../domain/directory';
-import type { SqlReader, SqlValue } from '../../ports/SqlDatabase';
+import type { SqlCommand, SqlReader, SqlValue } from '../../ports/SqlDatabase';
+import { buildHoursCondition } from './openingPeriods';
 import { getBadgeMask } from './placeCommands';
 
 /** The FROM and WHERE clauses that select rows of `places`. */
@@ -8,26 +9,31 @@ export interface Selection {
   params: SqlValue[];
 }
 
-type Condition = [sql: string, ...params: SqlValue[]];
-
 function buildConditions({
   category,
   province,
   city,
   badges,
-}: PlaceFilter): Condition[] {
-  const conditions: Condition[] = [];
+  hours,
+}: PlaceFilter): SqlCommand[] {
+  const conditions: SqlCommand[] = [];
   if (category) {
-    conditions.push(['places.category = ?', category]);
+    conditions.push({ sql: 'places.category = ?', params: [category] });
   }
   if (province) {
-    conditions.push(['province = ?', province]);
+    conditions.push({ sql: 'province = ?', params: [province] });
   }
   if (city) {
-    conditions.push(['city = ?', city]);
+    conditions.push({ sql: 'city = ?', params: [city] });
   }
   if (badges?.length) {
-    conditions.push(['(~badge_mask & ?) = 0', getBadgeMask(badges)]);
+    conditions.push({
+      sql: '(~badge_mask & ?) = 0',
+      params: [getBadgeMask(badges)],
+    });
+  }
+  if (hours) {
+    conditions.push(buildHoursCondition(hours));
   }
   return conditions;
 }
@@ -40,12 +46,12 @@ export function buildSelection(filter: PlaceFilter, match?: string): Selection {
     // CROSS JOIN keeps the index in the outer loop, so MATCH runs once.
     source =
       'place_search CROSS JOIN places ON sort_index = place_search.rowid';
-    conditions.push(['place_search MATCH ?', match]);
+    conditions.push({ sql: 'place_search MATCH ?', params: [match] });
   }
-  const where = conditions.map(([sql]) => sql).join(' AND ');
+  const where = conditions.map(({ sql }) => sql).join(' AND ');
   return {
     sql: where ? `FROM ${source} WHERE ${where}` : `FROM ${source}`,
-    params: conditions.flatMap(([, ...params]) => params),
+    params: conditions.flatMap(({ params = [] }) => params),
   };
 }
 
