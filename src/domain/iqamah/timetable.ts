@@ -112,7 +112,9 @@ function getMinuteOfRow(
     return parseClockTime(time);
   }
   const calculatedTimes = timetable.getCalculatedTimes(day);
-  return calculatedTimes[prayer === 'jumuah' ? 'dhuhr' : prayer] + offsetMinutes;
+  return (
+    calculatedTimes[prayer === 'jumuah' ? 'dhuhr' : prayer] + offsetMinutes
+  );
 }
 
 /**

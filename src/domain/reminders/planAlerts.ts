@@ -4,7 +4,12 @@ import { getDayNumber, getTimestamp } from '../manilaTime';
 import { compareFireTimes } from './occurrences';
 import type { PlannedAlert, ReminderWithTimetable } from './plannedAlert';
 import { LEAD_MINUTES } from './reminder';
-import { listAlertsOfDay, listSeries, splitSeries, type Series } from './series';
+import {
+  listAlertsOfDay,
+  listSeries,
+  splitSeries,
+  type Series,
+} from './series';
 
 const ONE_SHOT_HORIZON_DAYS = 30;
 

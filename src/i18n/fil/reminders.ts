@@ -3,4 +3,92 @@ import type { Translation } from '../Translation';
 
 export const reminders: Translation<typeof english> = {
   title: 'Mga paalala',
+  alert: {
+    openApp: 'Buksan ang app para magpatuloy ang mga paalala',
+    soundChannel: 'Paalala sa iqamah na may tunog',
+    silentChannel: 'Tahimik na paalala sa iqamah',
+  },
+  removed: {
+    title: 'Kinansela ang paalala',
+    message: 'Wala na sa direktoryo ang {{name}}.',
+    dismiss: 'Isara',
+  },
+  test: {
+    action: 'Subukan ang abiso',
+    hint: 'Alamin ang hitsura at tunog ng paalala',
+    title: 'Pagsubok ng abiso',
+    body: 'Ganito ang magiging hitsura ng mga paalala mo sa iqamah.',
+    sent: 'Naipadala ang pagsubok',
+    failed: 'Hindi naipadala ang pagsubok',
+  },
+  empty: {
+    title: 'Wala pang paalala',
+    message:
+      'Piliin ang iyong masjid para maabisuhan bago ang iqamah at may oras pa sa wudu. Gumagana ito kahit offline.',
+    action: 'Humanap ng masjid',
+  },
+  next: 'Susunod na paalala · {{when}}',
+  lead: '{{minutes}} min bago',
+  noUpcomingTimes: 'Walang susunod na oras ng iqamah',
+  edit: 'Baguhin ang paalala',
+  editHint: 'Binubuksan ang mga setting ng paalala',
+  delete: 'Burahin ang paalala',
+  deleteFor: 'Burahin ang paalala para sa {{name}}',
+  deleted: 'Nabura ang paalala',
+  addAnother: 'Magdagdag ng masjid',
+  coverage: {
+    repeating: 'Nakatakda ang mga abiso hanggang {{date}} o higit pa',
+    repeatingHint: 'Umuulit ang mga ito kahit hindi mo buksan ang app.',
+    limited: 'Nakatakda ang mga abiso hanggang {{date}}, {{time}}',
+    limitedHint: 'Buksan ang app bago iyon para madugtungan ang mga ito.',
+    failed: 'May mga abisong hindi naitakda',
+    failedHint:
+      'Maaaring may paalalang hindi dumating hangga’t hindi ito ayos.',
+    noDirectory: 'Hindi makuha ang mga oras ng iqamah',
+    noDirectoryHint:
+      'Darating pa rin ang mga nakatakdang abiso. Kumonekta para ma-download muli ang direktoryo.',
+  },
+  restrictions: {
+    notifications: {
+      title: 'Naka-off ang mga notification sa Settings',
+      message: 'I-on ang mga ito para makarating sa iyo ang mga paalala.',
+    },
+    channel: {
+      title: 'May uri ng paalala na naka-off',
+      message: 'I-on ito sa mga setting ng notification ng app.',
+    },
+    exactAlarms: {
+      title: 'Maaaring mahuli ang mga abiso',
+      message:
+        'Payagan ang “Mga alarm at paalala” para dumating ang mga ito sa oras.',
+    },
+    battery: {
+      title: 'Maaaring pigilan ng pagtitipid ng baterya ang mga abiso',
+      message: 'Piliin ang “Huwag i-optimize” para sa Gabay Halal.',
+    },
+    autostart: {
+      title: 'Payagan ang autostart',
+      message: 'Kailangan ito ng telepono para mag-abiso matapos mag-restart',
+    },
+  },
+  settings: {
+    title: 'Paalala sa iqamah',
+    leadValue: '{{minutes}} min',
+    leadHint: 'bago ang iqamah, oras para sa wudu',
+    decreaseLead: 'Bawasan ang minuto',
+    increaseLead: 'Dagdagan ang minuto',
+    noTime: 'Walang oras',
+    session: "Sesyon ng Jumu'ah",
+    sound: 'Tunog',
+    firstAlert: 'Unang abiso: {{day}}, {{time}} ({{prayer}})',
+    nextAlert: 'Susunod na abiso: {{day}}, {{time}} ({{prayer}})',
+    choosePrayer: 'I-on ang kahit isang salah',
+    save: 'I-save ang paalala',
+    saved: 'Na-save ang paalala',
+    unavailable: 'Hindi makita ang masjid na ito',
+    unavailableHint: 'Wala ito sa direktoryong naka-save sa teleponong ito.',
+    discardTitle: 'Itapon ang mga pagbabago?',
+    discardMessage: 'May mga pagbabago sa paalalang ito na hindi pa naka-save.',
+    discard: 'Itapon',
+  },
 };
