@@ -1,0 +1,18 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/App';
+import { createPreview } from './preview/createPreview';
+import { parseSettings } from './preview/settings';
+import { Workbench } from './preview/Workbench';
+
+const MIN_WORKBENCH_WIDTH = 780;
+
+const root = createRoot(document.getElementById('root')!);
+
+// The workbench loads this page again in its phone-sized frame.
+if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
+  root.render(<Workbench />);
+} else {
+  window.preview = createPreview(parseSettings(location.search));
+  const { services, navigationRef } = window.preview;
+  root.render(<App services={services} navigationRef={navigationRef} />);
+}

@@ -1,0 +1,60 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationContainerRefWithCurrent,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useIsReducedMotion } from '../hooks/useIsReducedMotion';
+import { useServices } from '../hooks/useServices';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+interface Props {
+  navigationRef?: NavigationContainerRefWithCurrent<RootStackParamList>;
+}
+
+export function RootNavigator(props: Props) {
+  const { preferences } = useServices();
+  const ownNavigationRef = useNavigationContainerRef<RootStackParamList>();
+  const navigationRef = props.navigationRef ?? ownNavigationRef;
+  const theme = useNavigationTheme();
+  const isReducedMotion = useIsReducedMotion();
+  const hasCompletedOnboarding = useStore(
+    preferences.store,
+    state => state.hasCompletedOnboarding,
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          cardStyle: styles.card,
+          animation: isReducedMotion ? 'none' : 'default',
+        }}
+      >
+        {hasCompletedOnboarding ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

@@ -1,0 +1,22 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Browse" component={View} />
+      <Tab.Screen name="Saved" component={View} />
+      <Tab.Screen name="Reminders" component={View} />
+      <Tab.Screen name="Settings" component={View} />
+    </Tab.Navigator>
+  );
+}
