@@ -32,6 +32,11 @@ export default defineConfig(({ mode }) => ({
     host: '127.0.0.1',
     port: Number(process.env.PREVIEW_PORT ?? 5173),
     strictPort: true,
+    // sqlite-wasm logs a warning in a page that is not cross-origin isolated.
+    headers: {
+      'Cross-Origin-Opener-Policy': 'same-origin',
+      'Cross-Origin-Embedder-Policy': 'require-corp',
+    },
     proxy: {
       '/api/': {
         target: process.env.API_BASE_URL ?? 'http://127.0.0.1:8080',
