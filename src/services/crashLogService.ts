@@ -15,9 +15,9 @@ const entrySchema = z.object({
   frames: z.array(z.string()),
 });
 
-export type CrashLogEntry = z.infer<typeof entrySchema>;
+type CrashLogEntry = z.infer<typeof entrySchema>;
 
-export function formatCrashLogEntry(entry: CrashLogEntry): string {
+function formatEntry(entry: CrashLogEntry): string {
   const { date, appVersion, errorType, frames } = entry;
   return [`${date} ${appVersion} ${errorType}`, ...frames].join('\n  at ');
 }
@@ -43,7 +43,7 @@ export function createCrashLogService({
     };
     // An error that repeats on one day must not displace all the others.
     const isDistinct = (other: CrashLogEntry) =>
-      formatCrashLogEntry(other) !== formatCrashLogEntry(entry);
+      formatEntry(other) !== formatEntry(entry);
     await record.update(entries =>
       [entry, ...entries.filter(isDistinct)].slice(0, MAX_ENTRY_COUNT),
     );
@@ -55,6 +55,8 @@ export function createCrashLogService({
     load: record.read,
     /** An ErrorReporter. A failed write is ignored: there is no other log. */
     reportError: (error: unknown) => addEntry(error).catch(() => undefined),
+    /** Returns the loaded entries as text for sharing. */
+    getText: () => record.store.getState().map(formatEntry).join('\n\n'),
     deleteAll: record.clear,
   };
 }

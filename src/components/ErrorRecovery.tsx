@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useServices } from '../hooks/useServices';
+import { createThemedStyles } from '../styles/theme';
+import { spacing } from '../styles/tokens';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { useExternalActions } from './useExternalActions';
+
+interface Props {
+  onRetry(): void;
+}
+
+/** Uses no navigation, because it may be shown in place of the navigator. */
+export function ErrorRecovery({ onRetry }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { crashLog } = useServices();
+  const { shareText } = useExternalActions();
+  useAnnouncement(t('settings.recovery.title'));
+  return (
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="alert-triangle"
+          tone="warning"
+          title={t('settings.recovery.title')}
+          message={t('settings.recovery.message')}
+        >
+          <Button
+            icon="refresh-cw"
+            label={t('settings.recovery.retry')}
+            onPress={onRetry}
+          />
+          <Button
+            variant="link"
+            label={t('settings.crashLog.share')}
+            onPress={() => shareText(crashLog.getText())}
+          />
+        </EmptyState>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, padding: spacing.lg },
+}));
