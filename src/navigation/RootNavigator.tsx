@@ -4,13 +4,16 @@ import {
   type NavigationContainerRefWithCurrent,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useIsReducedMotion } from '../hooks/useIsReducedMotion';
 import { useServices } from '../hooks/useServices';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { renderScreenLayout } from './renderScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
+import { useAlertTapNavigation } from './useAlertTapNavigation';
 import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -29,14 +32,18 @@ export function RootNavigator(props: Props) {
     preferences.store,
     state => state.hasCompletedOnboarding,
   );
+  const [isReady, setIsReady] = useState(false);
+  useAlertTapNavigation(navigationRef, isReady && hasCompletedOnboarding);
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
+      onReady={() => setIsReady(true)}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,
           cardStyle: styles.card,

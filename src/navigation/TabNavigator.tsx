@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { renderScreenLayout } from './renderScreenLayout';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -12,7 +13,11 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      screenLayout={renderScreenLayout}
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Browse" component={View} />
       <Tab.Screen name="Saved" component={View} />
       <Tab.Screen name="Reminders" component={View} />

@@ -10,6 +10,7 @@ import {
   getSystemLanguage,
 } from './preferencesService';
 import { createRecentSearchService } from './recentSearchService';
+import { createRemindersService } from './reminders/remindersService';
 import { createSavedPlacesService } from './savedPlacesService';
 import { createSubmissionService } from './submissionService';
 
@@ -33,6 +34,7 @@ export function createServices(ports: Ports) {
     position: createPositionService(base),
     preferences: createPreferencesService(base),
     recentSearches: createRecentSearchService(base),
+    reminders: createRemindersService({ ...base, directory }),
     savedPlaces: createSavedPlacesService({ ...base, repository }),
     submissions: createSubmissionService(base),
   };
