@@ -6,6 +6,8 @@ import (
 	"regexp"
 	"strings"
 	"unicode"
+
+	"gabayhalal/server/internal/directory"
 )
 
 // Field names in a LinkProblem.
@@ -13,8 +15,6 @@ const (
 	WebsiteField  = "website"
 	FacebookField = "facebook"
 )
-
-const maxLinkLength = 500
 
 var (
 	schemePrefix = regexp.MustCompile(`^[A-Za-z][A-Za-z0-9+-]*:`)
@@ -100,7 +100,7 @@ func parseLink(text string) (link string, isFacebook bool, err error) {
 		return "", false, errNotHTTPS
 	}
 	link = "https" + text[len(parsed.Scheme):]
-	if !hostName.MatchString(parsed.Hostname()) || len(link) > maxLinkLength {
+	if !hostName.MatchString(parsed.Hostname()) || !directory.IsValidURL(link) {
 		return "", false, errNotLink
 	}
 	return link, isFacebook, nil

@@ -7,14 +7,11 @@ import (
 	"strings"
 
 	"github.com/nyaruka/phonenumbers"
+
+	"gabayhalal/server/internal/directory"
 )
 
-const (
-	phoneRegion = "PH"
-	// "+63" and 9 digits. The library also accepts shorter numbers that cannot
-	// be dialled from another area.
-	minE164Length = 12
-)
+const phoneRegion = "PH"
 
 var (
 	phoneSeparator = regexp.MustCompile(`(?i)[;,/|&\n]|##|\s(?:or|and)\s`)
@@ -50,5 +47,6 @@ func normalizePhone(entry string) (string, bool) {
 		return "", false
 	}
 	formatted := phonenumbers.Format(number, phonenumbers.E164)
-	return formatted, len(formatted) >= minE164Length
+	// The library also accepts short and toll-free numbers, which the directory does not.
+	return formatted, directory.IsValidPhone(formatted)
 }

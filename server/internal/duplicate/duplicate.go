@@ -9,6 +9,8 @@ import (
 
 	"github.com/paulmach/orb"
 	"github.com/paulmach/orb/geo"
+
+	"gabayhalal/server/internal/directory"
 )
 
 const (
@@ -27,6 +29,15 @@ type Candidate struct {
 	Category string  `json:"category"`
 	Lat      float64 `json:"lat"`
 	Lng      float64 `json:"lng"`
+}
+
+// NewCandidates returns one candidate for each place.
+func NewCandidates(places []directory.Place) []Candidate {
+	candidates := make([]Candidate, len(places))
+	for index, place := range places {
+		candidates[index] = Candidate{ID: place.ID, Name: place.Name, Category: string(place.Category), Lat: place.Lat, Lng: place.Lng}
+	}
+	return candidates
 }
 
 // Pair is two candidates that are likely to be one place.
