@@ -31,11 +31,16 @@ type Candidate struct {
 	Lng      float64 `json:"lng"`
 }
 
+// NewCandidate returns the compared fields of place.
+func NewCandidate(place *directory.Place) Candidate {
+	return Candidate{ID: place.ID, Name: place.Name, Category: string(place.Category), Lat: place.Lat, Lng: place.Lng}
+}
+
 // NewCandidates returns one candidate for each place.
 func NewCandidates(places []directory.Place) []Candidate {
 	candidates := make([]Candidate, len(places))
-	for index, place := range places {
-		candidates[index] = Candidate{ID: place.ID, Name: place.Name, Category: string(place.Category), Lat: place.Lat, Lng: place.Lng}
+	for index := range places {
+		candidates[index] = NewCandidate(&places[index])
 	}
 	return candidates
 }
@@ -84,11 +89,7 @@ func appendMatches(pairs []Pair, subject Candidate, candidates []Candidate) []Pa
 }
 
 func isLikelyPair(firstName, secondName string, meters float64) bool {
-	first, second := toDistinctiveKey(firstName), toDistinctiveKey(secondName)
-	if first == "" || second == "" {
-		return meters <= maxUnnamedMeters
-	}
-	return areSimilar(first, second)
+	return HaveSimilarNames(firstName, secondName) || meters <= maxUnnamedMeters && (isGenericName(firstName) || isGenericName(secondName))
 }
 
 func sortPairs(pairs []Pair) []Pair {

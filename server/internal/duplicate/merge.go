@@ -15,7 +15,7 @@ func Merge(kept, duplicate *directory.Place) error {
 	if err := checkMerge(kept, duplicate); err != nil {
 		return err
 	}
-	if toDistinctiveKey(kept.Name) == "" && toDistinctiveKey(duplicate.Name) != "" {
+	if isGenericName(kept.Name) && !isGenericName(duplicate.Name) {
 		kept.Name = duplicate.Name
 	}
 	kept.Address = cmp.Or(kept.Address, duplicate.Address)

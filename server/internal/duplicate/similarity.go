@@ -33,7 +33,17 @@ func toDistinctiveKey(name string) string {
 	return key.String()
 }
 
-func areSimilar(first, second string) bool {
+func isGenericName(name string) bool {
+	return toDistinctiveKey(name) == ""
+}
+
+// HaveSimilarNames reports whether two names are likely to name one place. It
+// is false when either is generic, such as "Mosque".
+func HaveSimilarNames(firstName, secondName string) bool {
+	first, second := toDistinctiveKey(firstName), toDistinctiveKey(secondName)
+	if first == "" || second == "" {
+		return false
+	}
 	if len(first) > len(second) {
 		first, second = second, first
 	}
