@@ -1,5 +1,6 @@
 import { createI18n } from '../i18n/createI18n';
 import type { Ports } from '../ports/Ports';
+import { createBrowseService } from './browseService';
 import { createCrashLogService } from './crashLogService';
 import { createDeviceStatusService } from './deviceStatusService';
 import { createDirectoryService } from './directoryService';
@@ -24,6 +25,7 @@ export function createServices(ports: Ports) {
 
   return {
     ...base,
+    browse: createBrowseService(),
     crashLog,
     deviceStatus: createDeviceStatusService(base),
     directory,
