@@ -29,3 +29,20 @@ export function createInitialSettings(prayers: Prayer[]): ReminderSettings {
     sound: true,
   };
 }
+
+/**
+ * Makes Jumu'ah follow Dhuhr at a mosque without a Jumu'ah time. Otherwise an
+ * update that adds one would replace Friday's Dhuhr and silence that alert.
+ */
+export function linkJumuahToDhuhr(
+  settings: ReminderSettings,
+  availablePrayers: Prayer[],
+): ReminderSettings {
+  if (availablePrayers.includes('jumuah')) {
+    return settings;
+  }
+  const prayers = PRAYERS.filter(prayer =>
+    settings.prayers.includes(prayer === 'jumuah' ? 'dhuhr' : prayer),
+  );
+  return { ...settings, prayers };
+}

@@ -12,7 +12,6 @@ export const reminders = {
   },
   test: {
     action: 'Send a test alert',
-    hint: 'Check how a reminder looks and sounds',
     title: 'Test alert',
     body: 'Your iqamah reminders will look like this.',
     sent: 'Test alert sent',
@@ -33,6 +32,7 @@ export const reminders = {
   deleteFor: 'Delete the reminder for {{name}}',
   deleted: 'Reminder deleted',
   addAnother: 'Add another mosque',
+  allowAutostart: 'Allow autostart, to get alerts after a restart',
   coverage: {
     repeating: 'Alerts are set until at least {{date}}',
     repeatingHint: 'They repeat even if you don’t open the app.',
@@ -61,10 +61,6 @@ export const reminders = {
       title: 'Battery saving may stop alerts',
       message: 'Choose “Don’t optimise” for Gabay Halal.',
     },
-    autostart: {
-      title: 'Allow autostart',
-      message: 'This phone needs it to show alerts after a restart',
-    },
   },
   settings: {
     title: 'Iqamah reminder',
@@ -76,14 +72,10 @@ export const reminders = {
     session: "Jumu'ah session",
     sound: 'Sound',
     firstAlert: 'First alert: {{day}}, {{time}} ({{prayer}})',
-    nextAlert: 'Next alert: {{day}}, {{time}} ({{prayer}})',
     choosePrayer: 'Turn on at least one prayer',
     save: 'Save reminder',
     saved: 'Reminder saved',
     unavailable: 'This mosque isn’t available',
     unavailableHint: 'It isn’t in the directory saved on this phone.',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'This reminder has changes that aren’t saved.',
-    discard: 'Discard',
   },
 } as const;

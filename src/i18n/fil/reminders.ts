@@ -15,7 +15,6 @@ export const reminders: Translation<typeof english> = {
   },
   test: {
     action: 'Subukan ang abiso',
-    hint: 'Alamin ang hitsura at tunog ng paalala',
     title: 'Pagsubok ng abiso',
     body: 'Ganito ang magiging hitsura ng mga paalala mo sa iqamah.',
     sent: 'Naipadala ang pagsubok',
@@ -36,6 +35,7 @@ export const reminders: Translation<typeof english> = {
   deleteFor: 'Burahin ang paalala para sa {{name}}',
   deleted: 'Nabura ang paalala',
   addAnother: 'Magdagdag ng masjid',
+  allowAutostart: 'Payagan ang autostart para may abiso matapos mag-restart',
   coverage: {
     repeating: 'Nakatakda ang mga abiso hanggang {{date}} o higit pa',
     repeatingHint: 'Umuulit ang mga ito kahit hindi mo buksan ang app.',
@@ -66,10 +66,6 @@ export const reminders: Translation<typeof english> = {
       title: 'Maaaring pigilan ng pagtitipid ng baterya ang mga abiso',
       message: 'Piliin ang “Huwag i-optimize” para sa Gabay Halal.',
     },
-    autostart: {
-      title: 'Payagan ang autostart',
-      message: 'Kailangan ito ng telepono para mag-abiso matapos mag-restart',
-    },
   },
   settings: {
     title: 'Paalala sa iqamah',
@@ -81,14 +77,10 @@ export const reminders: Translation<typeof english> = {
     session: "Sesyon ng Jumu'ah",
     sound: 'Tunog',
     firstAlert: 'Unang abiso: {{day}}, {{time}} ({{prayer}})',
-    nextAlert: 'Susunod na abiso: {{day}}, {{time}} ({{prayer}})',
     choosePrayer: 'I-on ang kahit isang salah',
     save: 'I-save ang paalala',
     saved: 'Na-save ang paalala',
     unavailable: 'Hindi makita ang masjid na ito',
     unavailableHint: 'Wala ito sa direktoryong naka-save sa teleponong ito.',
-    discardTitle: 'Itapon ang mga pagbabago?',
-    discardMessage: 'May mga pagbabago sa paalalang ito na hindi pa naka-save.',
-    discard: 'Itapon',
   },
 };

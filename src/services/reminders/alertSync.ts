@@ -3,13 +3,10 @@ import type { Reminder } from '../../domain/reminders/reminder';
 import type { Clock } from '../../ports/Clock';
 import type { ErrorReporter } from '../../ports/ErrorReporter';
 import type { ReminderScheduler } from '../../ports/ReminderScheduler';
+import type { DirectoryService } from '../directoryService';
 import { createRemovalAlert } from './alertContent';
 import type { createReminderRecords } from './reminderRecords';
-import {
-  resolveReminders,
-  type MosqueDirectory,
-  type ResolvedReminders,
-} from './resolveReminders';
+import { resolveReminders, type ResolvedReminders } from './resolveReminders';
 import { cancelOtherAlerts, scheduleAlerts } from './scheduleAlerts';
 
 export type Coverage =
@@ -21,7 +18,7 @@ export type Coverage =
 
 export interface AlertSyncDependencies {
   clock: Clock;
-  directory: MosqueDirectory;
+  directory: DirectoryService;
   i18n: I18n;
   reportError: ErrorReporter;
   scheduler: ReminderScheduler;

@@ -1,16 +1,7 @@
 import { createTimetable } from '../../domain/iqamah/timetable';
 import type { ReminderWithTimetable } from '../../domain/reminders/plannedAlert';
 import type { Reminder } from '../../domain/reminders/reminder';
-import type { IqamahTime, Place } from '../../domain/types';
-
-export interface MosqueDirectory {
-  store: { getState(): { status: string; meta?: unknown } };
-  repository: {
-    resolvePlaceId(placeId: string): Promise<string>;
-    getPlace(placeId: string): Promise<Place | undefined>;
-    getIqamahTimes(placeIds: string[]): Promise<IqamahTime[]>;
-  };
-}
+import type { DirectoryService } from '../directoryService';
 
 export interface ResolvedReminders {
   /** One for each mosque, with its current id and name. */
@@ -25,7 +16,7 @@ export interface ResolvedReminders {
  * absent or being replaced would make every mosque look removed.
  */
 export async function resolveReminders(
-  { store, repository }: MosqueDirectory,
+  { store, repository }: DirectoryService,
   reminders: Reminder[],
 ): Promise<ResolvedReminders | undefined> {
   const stateBefore = store.getState();
@@ -36,9 +27,8 @@ export async function resolveReminders(
   const targets = new Map<string, ReminderWithTimetable>();
   const removedReminders: Reminder[] = [];
   for (const reminder of reminders) {
-    const placeId = await repository.resolvePlaceId(reminder.placeId);
-    const place = await repository.getPlace(placeId);
-    const duplicate = targets.get(placeId)?.reminder;
+    const place = await repository.getPlace(reminder.placeId);
+    const duplicate = place && targets.get(place.id)?.reminder;
     if (!place) {
       removedReminders.push(reminder);
     } else if (duplicate) {
@@ -46,16 +36,15 @@ export async function resolveReminders(
         ...new Set([...duplicate.prayers, ...reminder.prayers]),
       ];
     } else {
-      const rows = await repository.getIqamahTimes([placeId]);
-      targets.set(placeId, {
-        reminder: { ...reminder, placeId, placeName: place.name },
+      const rows = await repository.getIqamahTimes([place.id]);
+      targets.set(place.id, {
+        reminder: { ...reminder, placeId: place.id, placeName: place.name },
         timetable: createTimetable(place, rows),
       });
     }
   }
 
-  const { status, meta } = store.getState();
-  return status === 'ready' && meta === stateBefore.meta
+  return store.getState().meta === stateBefore.meta
     ? { targets: [...targets.values()], removedReminders }
     : undefined;
 }

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { Screen } from '../components/Screen';
+import { Skeleton } from '../components/Skeleton';
+import {
+  createTimetable,
+  listAvailablePrayers,
+} from '../domain/iqamah/timetable';
+import { getDayNumber } from '../domain/manilaTime';
+import { NoTimetableCard } from '../features/iqamah/NoTimetableCard';
+import { DeleteReminderButton } from '../features/reminders/DeleteReminderButton';
+import { ReminderForm } from '../features/reminders/ReminderForm';
+import { useRemindersState } from '../features/reminders/useReminders';
+import { useDirectoryQuery } from '../hooks/useDirectoryQuery';
+import { useNow } from '../hooks/useNow';
+import type { RootScreenProps } from '../navigation/types';
+
+export function ReminderSettingsScreen({
+  route,
+}: RootScreenProps<'ReminderSettings'>) {
+  const { t } = useTranslation();
+  const today = getDayNumber(useNow());
+  const { isLoaded, reminders } = useRemindersState();
+  const { data, isPending, refetch } = useDirectoryQuery(
+    ['mosque', route.params.placeId],
+    async repository => {
+      const place = await repository.getPlace(route.params.placeId);
+      const rows = place ? await repository.getIqamahTimes([place.id]) : [];
+      return place && { place, timetable: createTimetable(place, rows) };
+    },
+    // A directory update must not reset the form.
+    { keepsPreviousData: true },
+  );
+  const placeId = data?.place.id ?? route.params.placeId;
+  const reminder = reminders.find(item => item.placeId === placeId);
+  const isLoading = isPending || !isLoaded;
+
+  if (data && isLoaded && listAvailablePrayers(data.timetable, today).length) {
+    return <ReminderForm key={placeId} {...data} reminder={reminder} />;
+  }
+  return (
+    <Screen
+      title={t('reminders.settings.title')}
+      headerActions={reminder && <DeleteReminderButton reminder={reminder} />}
+    >
+      {isLoading && <Skeleton cardCount={3} />}
+      {!isLoading && data && <NoTimetableCard placeId={placeId} />}
+      {!isLoading && !data && (
+        <EmptyState
+          icon="cloud-off"
+          tone="warning"
+          title={t('reminders.settings.unavailable')}
+          message={t('reminders.settings.unavailableHint')}
+        >
+          <Button label={t('common.retry')} onPress={refetch} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
