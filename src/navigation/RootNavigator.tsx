@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { useIsReducedMotion } from '../hooks/useIsReducedMotion';
 import { useServices } from '../hooks/useServices';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { ReminderSettingsScreen } from '../screens/ReminderSettingsScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -53,6 +54,10 @@ export function RootNavigator(props: Props) {
         {hasCompletedOnboarding ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen
+              name="ReminderSettings"
+              component={ReminderSettingsScreen}
+            />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

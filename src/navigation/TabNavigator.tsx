@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { RemindersScreen } from '../screens/RemindersScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -20,7 +21,7 @@ export function TabNavigator() {
     >
       <Tab.Screen name="Browse" component={View} />
       <Tab.Screen name="Saved" component={View} />
-      <Tab.Screen name="Reminders" component={View} />
+      <Tab.Screen name="Reminders" component={RemindersScreen} />
       <Tab.Screen name="Settings" component={View} />
     </Tab.Navigator>
   );
