@@ -15,12 +15,12 @@ import {
 } from '../../../domain/map/projection';
 import type { Coordinates } from '../../../domain/types';
 
-export interface Pin extends Point {
+interface Pin extends Point {
   kind: 'pin';
   point: MapPoint;
 }
 
-export interface Cluster extends Point {
+interface Cluster extends Point {
   kind: 'cluster';
   clusterId: number;
   center: Coordinates;
@@ -42,24 +42,34 @@ export function createClusterIndex(points: MapPoint[]): ClusterIndex {
   }).load(points.map(point => toPointFeature(point, point)));
 }
 
-/** Returns the markers in `viewport` from north to south, the drawing order. */
-export function findMarkers(index: ClusterIndex, viewport: Viewport): Marker[] {
+export function createPin(point: MapPoint, viewport: Viewport): Pin {
+  return { kind: 'pin', point, ...toScreenPoint(point, viewport) };
+}
+
+/** Returns the markers in `viewport` in drawing order: north to south, then `selectedPoint`. */
+export function findMarkers(
+  index: ClusterIndex,
+  viewport: Viewport,
+  selectedPoint?: MapPoint,
+): Marker[] {
   const { west, south, east, north } = getVisibleBounds(viewport);
-  return index
+  const markers = index
     .getClusters([west, south, east, north], viewport.camera.zoom)
     .map(({ geometry, properties }): Marker => {
+      if (!('cluster' in properties)) {
+        return createPin(properties, viewport);
+      }
       const center = parsePosition(geometry.coordinates);
-      const screenPoint = toScreenPoint(center, viewport);
-      return 'cluster' in properties
-        ? {
-            kind: 'cluster',
-            clusterId: properties.cluster_id,
-            center,
-            pointCount: properties.point_count,
-            countText: String(properties.point_count_abbreviated),
-            ...screenPoint,
-          }
-        : { kind: 'pin', point: properties, ...screenPoint };
+      return {
+        kind: 'cluster',
+        clusterId: properties.cluster_id,
+        center,
+        pointCount: properties.point_count,
+        countText: String(properties.point_count_abbreviated),
+        ...toScreenPoint(center, viewport),
+      };
     })
+    .filter(marker => marker.kind === 'cluster' || marker.point.id !== selectedPoint?.id)
     .sort((first, second) => first.y - second.y);
+  return selectedPoint ? [...markers, createPin(selectedPoint, viewport)] : markers;
 }

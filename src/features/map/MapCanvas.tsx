@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useServices } from '../../hooks/useServices';
+import type { MapViewProps } from '../../ports/MapView';
+import { useColors } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/tokens';
+import { OfflineMapView } from './offline/OfflineMapView';
+import { TilesNotice } from './TilesNotice';
+import { useBaseMap } from './useBaseMap';
+import { ZoomButtons } from './ZoomButtons';
+
+type Props = Omit<MapViewProps, 'onLoad' | 'onLoadFailure'>;
+
+/** The provider's map, or OfflineMapView in its place, with the controls. */
+export function MapCanvas(props: Props) {
+  const { camera, isInteractive, onCameraChange } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { MapView } = useServices();
+  const baseMap = useBaseMap(camera.center);
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      {baseMap.isProviderShown ? (
+        <MapView
+          {...props}
+          onLoad={baseMap.onLoad}
+          onLoadFailure={baseMap.onLoadFailure}
+        />
+      ) : (
+        <OfflineMapView {...props} />
+      )}
+      {baseMap.isLoading && (
+        <ActivityIndicator
+          aria-label={t('map.loading')}
+          color={colors.secondaryText}
+          style={styles.spinner}
+        />
+      )}
+      {isInteractive && (
+        <View style={styles.controls}>
+          <View style={styles.notice}>
+            {baseMap.areTilesMissing && !baseMap.isLoading && (
+              <TilesNotice onRetry={baseMap.retry} />
+            )}
+          </View>
+          <ZoomButtons camera={camera} onCameraChange={onCameraChange} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    padding: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  notice: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    pointerEvents: 'box-none',
+  },
+});
