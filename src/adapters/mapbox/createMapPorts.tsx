@@ -1,0 +1,46 @@
+import Mapbox from '@rnmapbox/maps';
+import { useEffect, useState } from 'react';
+import { OfflineMapView } from '../../features/map/offline/OfflineMapView';
+import type { MapView, MapViewProps } from '../../ports/MapView';
+import type { OfflinePackManager } from '../../ports/OfflinePackManager';
+import { MapboxMapView } from './MapboxMapView';
+import { createMapboxPackManager } from './mapboxPackManager';
+
+interface MapPorts {
+  MapView: MapView;
+  offlinePackManager: OfflinePackManager | undefined;
+}
+
+/** Mapbox is not started until the first map or pack, and never without a token. */
+export function createMapPorts(accessToken: string | undefined): MapPorts {
+  const token = accessToken?.trim();
+  if (!token) {
+    return { MapView: OfflineMapView, offlinePackManager: undefined };
+  }
+
+  let initialization: Promise<void> | undefined;
+  function initializeMapbox(): Promise<void> {
+    // On Android, setTelemetryEnabled throws unless the token is set first.
+    initialization ??= Mapbox.setAccessToken(token ?? null).then(() =>
+      Mapbox.setTelemetryEnabled(false),
+    );
+    return initialization;
+  }
+
+  function InitializedMapView(props: MapViewProps) {
+    const { onLoadFailure } = props;
+    const [isInitialized, setIsInitialized] = useState(false);
+    useEffect(() => {
+      initializeMapbox().then(
+        () => setIsInitialized(true),
+        () => onLoadFailure?.('style'),
+      );
+    }, [onLoadFailure]);
+    return isInitialized ? <MapboxMapView {...props} /> : null;
+  }
+
+  return {
+    MapView: InitializedMapView,
+    offlinePackManager: createMapboxPackManager(initializeMapbox),
+  };
+}
