@@ -49,7 +49,12 @@ export function MapboxMapView({
       logoPosition={LOGO_POSITION}
       attributionPosition={ATTRIBUTION_POSITION}
       onPress={() => onSelect([])}
-      onCameraChanged={handleCameraChanged}
+      onCameraChanged={state => {
+        // Before the style loads, the camera can still be Mapbox's default.
+        if (loadedStyleUrl.current) {
+          handleCameraChanged(state);
+        }
+      }}
       onDidFinishLoadingStyle={() => {
         loadedStyleUrl.current = styleUrl;
       }}

@@ -9,7 +9,7 @@ import {
   toPointFeature,
 } from '../../domain/map/clustering';
 import type { MapViewProps } from '../../ports/MapView';
-import { useColors } from '../../styles/theme';
+import { useIsDarkTheme } from '../../styles/theme';
 import { createLayerStyles, PIN_IMAGES } from './layerStyles';
 
 const CLUSTER_OPTIONS = {
@@ -27,7 +27,7 @@ export const MapboxMarkers = memo(function Markers({
   onCameraChange,
   onSelect,
 }: Props) {
-  const layerStyles = createLayerStyles(useColors());
+  const layerStyles = createLayerStyles(useIsDarkTheme());
   const sourceRef = useRef<ShapeSource>(null);
   const shape = useMemo(
     (): FeatureCollection => ({

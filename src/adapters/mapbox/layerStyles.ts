@@ -1,19 +1,24 @@
 import type { CircleLayerStyle, SymbolLayerStyle } from '@rnmapbox/maps';
 import { CLUSTER_SIZE, PIN_SIZE } from '../../features/map/markerSizes';
-import type { Colors } from '../../styles/colors';
+import { darkColors, lightColors } from '../../styles/colors';
 
 /** Bundled, so that no download stands between a place and its pin. */
 export const PIN_IMAGES = {
-  'pin-food': { image: require('../../assets/map/food.png'), sdf: true },
-  'pin-mosque': { image: require('../../assets/map/mosque.png'), sdf: true },
-  'pin-stay': { image: require('../../assets/map/stay.png'), sdf: true },
-  'pin-business': { image: require('../../assets/map/business.png'), sdf: true },
+  'food-light': require('../../assets/map/food-light.png'),
+  'food-dark': require('../../assets/map/food-dark.png'),
+  'mosque-light': require('../../assets/map/mosque-light.png'),
+  'mosque-dark': require('../../assets/map/mosque-dark.png'),
+  'stay-light': require('../../assets/map/stay-light.png'),
+  'stay-dark': require('../../assets/map/stay-dark.png'),
+  'business-light': require('../../assets/map/business-light.png'),
+  'business-dark': require('../../assets/map/business-dark.png'),
 };
 
 const CLUSTER_STROKE_WIDTH = 3;
 const PIN_STROKE_WIDTH = 2;
 
-export function createLayerStyles(colors: Colors) {
+export function createLayerStyles(isDarkTheme: boolean) {
+  const colors = isDarkTheme ? darkColors : lightColors;
   const cluster: CircleLayerStyle = {
     circleRadius: CLUSTER_SIZE.width / 2 - CLUSTER_STROKE_WIDTH,
     circleColor: colors.surface,
@@ -37,8 +42,7 @@ export function createLayerStyles(colors: Colors) {
     circleStrokeColor: colors.surface,
   };
   const icon: SymbolLayerStyle = {
-    iconImage: ['concat', 'pin-', ['get', 'category']],
-    iconColor: colors.onText,
+    iconImage: ['concat', ['get', 'category'], isDarkTheme ? '-dark' : '-light'],
     iconAllowOverlap: true,
   };
   const count: SymbolLayerStyle = {

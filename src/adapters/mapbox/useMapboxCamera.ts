@@ -13,7 +13,7 @@ function toCameraStop({ center, zoom }: Camera) {
   return { centerCoordinate: [center.lng, center.lat], zoomLevel: zoom };
 }
 
-/** Moves Mapbox to each new `camera`, and reports where a gesture leaves it. */
+/** Moves Mapbox to each new `camera`, and reports where it comes to rest. */
 export function useMapboxCamera(
   camera: Camera,
   onCameraChange: (camera: Camera) => void,
@@ -22,13 +22,11 @@ export function useMapboxCamera(
   const cameraRef = useRef<ComponentRef<typeof MapboxCamera>>(null);
   const [initialStop] = useState(() => toCameraStop(camera));
   const shownCamera = useRef(camera);
-  const isMovedByUser = useRef(false);
   const debounceTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
     if (camera !== shownCamera.current) {
       shownCamera.current = camera;
-      isMovedByUser.current = false;
       clearTimeout(debounceTimer.current);
       cameraRef.current?.setCamera({
         ...toCameraStop(camera),
@@ -41,16 +39,13 @@ export function useMapboxCamera(
   useEffect(() => () => clearTimeout(debounceTimer.current), []);
 
   // onMapIdle would be simpler, but it waits for tiles that may never arrive.
-  function handleCameraChanged({ properties, gestures }: MapState) {
-    isMovedByUser.current ||= gestures.isGestureActive;
-    if (isMovedByUser.current) {
-      clearTimeout(debounceTimer.current);
-      debounceTimer.current = setTimeout(() => {
-        const center = parsePosition(properties.center);
-        shownCamera.current = clampCamera({ center, zoom: properties.zoom });
-        onCameraChange(shownCamera.current);
-      }, DEBOUNCE_MS);
-    }
+  function handleCameraChanged({ properties }: MapState) {
+    clearTimeout(debounceTimer.current);
+    debounceTimer.current = setTimeout(() => {
+      const center = parsePosition(properties.center);
+      shownCamera.current = clampCamera({ center, zoom: properties.zoom });
+      onCameraChange(shownCamera.current);
+    }, DEBOUNCE_MS);
   }
 
   return { cameraRef, initialStop, handleCameraChanged };

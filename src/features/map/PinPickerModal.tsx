@@ -44,7 +44,7 @@ export function PinPickerModal({
   const insets = useSafeAreaInsets();
   const isReducedMotion = useIsReducedMotion();
   const { size, onLayout } = useLayoutSize();
-  const { landmarks, startPositions, isLoading } = useLandmarks(province, city);
+  const { landmarks, startPositions, isPending } = useLandmarks(province, city);
   const { camera, setCamera } = useFittedCamera(
     startPositions,
     size,
@@ -84,7 +84,7 @@ export function PinPickerModal({
           </Text>
         </View>
         <View testID="map-frame" onLayout={onLayout} style={styles.map}>
-          {size && !isLoading && (
+          {size && !isPending && (
             <MapCanvas
               size={size}
               points={landmarks}

@@ -10,7 +10,7 @@ const NO_POINTS: MapPoint[] = [];
  * and those of them that the pin picker shows first.
  */
 export function useLandmarks(province: Province | undefined, city = '') {
-  const { data: landmarks = NO_POINTS, isLoading } = useDirectoryQuery(
+  const { data: landmarks = NO_POINTS, isPending } = useDirectoryQuery(
     ['landmarks', province],
     async repository => {
       const points = await repository.findMapPoints({ province });
@@ -24,5 +24,5 @@ export function useLandmarks(province: Province | undefined, city = '') {
     );
     return cityPoints.length > 0 ? cityPoints : landmarks;
   }, [landmarks, city]);
-  return { landmarks, startPositions, isLoading };
+  return { landmarks, startPositions, isPending };
 }

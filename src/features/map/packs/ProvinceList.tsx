@@ -14,7 +14,7 @@ import { ProvinceRow } from './ProvinceRow';
 import { usePackActions } from './usePackActions';
 
 interface Props {
-  provinces: { name: Province; count: number }[];
+  provinces: { name: Province; placeCount: number }[];
   onDownloadStart(): void;
 }
 
@@ -54,11 +54,11 @@ export function ProvinceList({ provinces, onDownloadStart }: Props) {
         </Text>
       ) : (
         <ListCard>
-          {matches.map(({ name, count }) => (
+          {matches.map(({ name, placeCount }) => (
             <ProvinceRow
               key={name}
               province={name}
-              caption={t('common.placeCount', { count })}
+              caption={t('common.placeCount', { count: placeCount })}
             >
               <IconButton
                 icon={<Icon name="download" color="accent" />}
