@@ -2,6 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { createStore } from 'zustand/vanilla';
 import packageJson from '../../package.json';
 import { createApiClient, type HttpFetch } from '../../src/api/client';
+import { OfflineMapView } from '../../src/features/map/offline/OfflineMapView';
 import type { RootStackParamList } from '../../src/navigation/types';
 import { createServices } from '../../src/services/createServices';
 import { runBackgroundRefresh } from '../../src/services/lifecycle';
@@ -80,7 +81,7 @@ export function createPreview(initialSettings: PreviewSettings) {
         navigator.languages.map(tag => new Intl.Locale(tag).language),
     },
     haptics: { playSelection() {} },
-    MapView: () => null,
+    MapView: OfflineMapView,
     offlinePackManager:
       initialSettings.mapPacks === 'available'
         ? fakes.offlinePackManager

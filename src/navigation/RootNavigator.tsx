@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useIsReducedMotion } from '../hooks/useIsReducedMotion';
 import { useServices } from '../hooks/useServices';
+import { OfflineMapsScreen } from '../screens/OfflineMapsScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { ReminderSettingsScreen } from '../screens/ReminderSettingsScreen';
 import { renderScreenLayout } from './renderScreenLayout';
@@ -58,6 +59,7 @@ export function RootNavigator(props: Props) {
               name="ReminderSettings"
               component={ReminderSettingsScreen}
             />
+            <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

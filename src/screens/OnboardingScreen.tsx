@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '../components/Logo';
 import { Text } from '../components/Text';
+import { CountryIllustration } from '../features/map/CountryIllustration';
 import { OnboardingActions } from '../features/onboarding/OnboardingActions';
 import { OnboardingPoint } from '../features/onboarding/OnboardingPoint';
 import { createThemedStyles } from '../styles/theme';
@@ -15,7 +16,9 @@ export function OnboardingScreen() {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <View style={styles.illustration} />
+        <View style={styles.illustration}>
+          <CountryIllustration />
+        </View>
         <View style={styles.card}>
           <View style={styles.brand}>
             <Logo size={48} />
