@@ -29,7 +29,9 @@ async function generateMapIcons() {
     for (const [theme, color] of Object.entries(COLORS)) {
       for (const [category, glyphName] of Object.entries(GLYPH_NAMES)) {
         await page.setContent(`<style>
-          @font-face { font-family: icons; src: url(data:font/ttf;base64,${font.toString('base64')}) }
+          @font-face { font-family: icons; src: url(data:font/ttf;base64,${font.toString(
+            'base64',
+          )}) }
           body { margin: 0; font: ${SIZE}px/1 icons; color: ${color} }
         </style>&#${codePoints[glyphName]};`);
         await page.screenshot({

@@ -42,7 +42,11 @@ export function createLayerStyles(isDarkTheme: boolean) {
     circleStrokeColor: colors.surface,
   };
   const icon: SymbolLayerStyle = {
-    iconImage: ['concat', ['get', 'category'], isDarkTheme ? '-dark' : '-light'],
+    iconImage: [
+      'concat',
+      ['get', 'category'],
+      isDarkTheme ? '-dark' : '-light',
+    ],
     iconAllowOverlap: true,
   };
   const count: SymbolLayerStyle = {

@@ -17,13 +17,20 @@ interface Props {
 }
 
 /** A form field for a location that the user places by hand. */
-export function PinPicker({ value, onChange, province, city, category }: Props) {
+export function PinPicker({
+  value,
+  onChange,
+  province,
+  city,
+  category,
+}: Props) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const pinCategory = category ?? 'food';
   const name = t('map.pin.name');
   const pin = useMemo(
-    () => value && { ...value, id: 'pin', name, city: '', category: pinCategory },
+    () =>
+      value && { ...value, id: 'pin', name, city: '', category: pinCategory },
     [value, name, pinCategory],
   );
 

@@ -40,7 +40,10 @@ export function PlacesMap({ points, filterKey, size }: Props) {
     const [point] = findPoints(points, ids);
     if (point) {
       const { y } = toScreenPoint(point, { camera, size });
-      const clearY = Math.max(size.height - MINI_CARD_CLEARANCE, size.height / 3);
+      const clearY = Math.max(
+        size.height - MINI_CARD_CLEARANCE,
+        size.height / 3,
+      );
       const lowestY = ids.length > 1 ? size.height / 3 : clearY;
       if (y > lowestY) {
         setCamera(panCamera(camera, { x: 0, y: lowestY - y }));
@@ -53,7 +56,9 @@ export function PlacesMap({ points, filterKey, size }: Props) {
       <MapCanvas
         size={size}
         points={points}
-        selectedPoint={selectedPoints.length === 1 ? selectedPoints[0] : undefined}
+        selectedPoint={
+          selectedPoints.length === 1 ? selectedPoints[0] : undefined
+        }
         camera={camera}
         isInteractive
         onCameraChange={setCamera}

@@ -33,7 +33,8 @@ export const map: Translation<typeof english> = {
     downloaded: 'Nasa phone na ito',
     available: 'Mga probinsiya',
     search: 'Maghanap ng probinsiya',
-    noMatch: 'Walang probinsiyang may nakalistang lugar na tugma sa “{{text}}”.',
+    noMatch:
+      'Walang probinsiyang may nakalistang lugar na tugma sa “{{text}}”.',
     download: 'I-download ang {{province}}',
     retry: 'Subukan muli ang {{province}}',
     cancel: 'Kanselahin ang {{province}}',

@@ -33,9 +33,7 @@ interface Props {
   viewport: Viewport;
 }
 
-export const CoastlineLayer = memo(function Coastline({
-  viewport,
-}: Props) {
+export const CoastlineLayer = memo(function Coastline({ viewport }: Props) {
   const colors = useColors();
   return (
     <View aria-hidden style={styles.layer}>

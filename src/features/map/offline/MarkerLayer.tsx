@@ -24,7 +24,9 @@ export const MarkerLayer = memo(function Markers({
     >
       <MarkerButton
         marker={marker}
-        isSelected={marker.kind === 'pin' && marker.point.id === selectedPointId}
+        isSelected={
+          marker.kind === 'pin' && marker.point.id === selectedPointId
+        }
         onPress={onPress}
       />
     </Anchor>

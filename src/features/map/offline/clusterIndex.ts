@@ -69,7 +69,12 @@ export function findMarkers(
         ...toScreenPoint(center, viewport),
       };
     })
-    .filter(marker => marker.kind === 'cluster' || marker.point.id !== selectedPoint?.id)
+    .filter(
+      marker =>
+        marker.kind === 'cluster' || marker.point.id !== selectedPoint?.id,
+    )
     .sort((first, second) => first.y - second.y);
-  return selectedPoint ? [...markers, createPin(selectedPoint, viewport)] : markers;
+  return selectedPoint
+    ? [...markers, createPin(selectedPoint, viewport)]
+    : markers;
 }
