@@ -46,6 +46,7 @@ func Run(ctx context.Context, arguments []string, environment Environment) int {
 		newMigrateCommand(environment),
 		newServeCommand(environment),
 		places,
+		newSubmissionsCommand(environment),
 		newPublishCommand(environment),
 		newVersionsCommand(environment),
 		newRollbackCommand(environment),

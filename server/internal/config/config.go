@@ -3,6 +3,7 @@ package config
 
 import (
 	"fmt"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -31,6 +32,9 @@ func Load(variables map[string]string) (Config, error) {
 		return Config{}, fmt.Errorf("DATABASE_POOL_SIZE is %d; it must be at least 1", config.DatabasePoolSize)
 	case config.SubmissionRateLimit < 1:
 		return Config{}, fmt.Errorf("SUBMISSION_RATE_LIMIT is %d; it must be at least 1", config.SubmissionRateLimit)
+	}
+	for index, proxy := range config.TrustedProxies {
+		config.TrustedProxies[index] = strings.TrimSpace(proxy)
 	}
 	return config, nil
 }
