@@ -4,6 +4,7 @@ import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { findChromium } from '../../dev/findChromium';
+import { buildPreview, servePreview } from '../../dev/stack/previewBuild';
 import { LANGUAGES } from '../../src/i18n/createI18n';
 import { captureScene, type Variant } from './captureScene';
 import type { Scene } from './Scene';
@@ -33,15 +34,6 @@ async function loadScenes(): Promise<Scene[]> {
   return fileNames.flatMap(name => require(path.join(directory, name)).scenes);
 }
 
-/** Serves a development build, which loads fast and keeps React's warnings. */
-async function startPreview() {
-  process.env.NODE_ENV = 'development';
-  const { build, preview } = await import('vite');
-  const config = { configFile: 'dev/vite.config.mts', mode: 'development' };
-  await build({ ...config, logLevel: 'error' });
-  return preview({ ...config, preview: { port: 0 } });
-}
-
 async function main() {
   const { values: patterns } = parseArgs({
     options: {
@@ -51,8 +43,8 @@ async function main() {
   });
   const scenes = (await loadScenes()).filter(({ name }) => name.match(patterns.scene));
   const variants = VARIANTS.filter(variant => getVariantName(variant).match(patterns.variant));
-  const server = await startPreview();
-  const previewUrl = server.resolvedUrls?.local[0] ?? '';
+  await buildPreview();
+  const { url: previewUrl, close: closePreview } = await servePreview();
   const browser = await chromium.launch({ executablePath: findChromium() });
   const semaphore = new Semaphore(CONCURRENT_PAGE_COUNT);
 
@@ -73,7 +65,7 @@ async function main() {
     console.log(`${directory}: ${scenes.length} screenshots`);
   }
   await browser.close();
-  await server.close();
+  await closePreview();
 }
 
 main();
