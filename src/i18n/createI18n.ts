@@ -9,6 +9,7 @@ export type Language = (typeof LANGUAGES)[number];
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
+    interpolationFormatTypeMap: { grouped: number };
   }
 }
 
