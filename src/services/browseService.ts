@@ -12,7 +12,7 @@ export interface BrowseFilters {
   hours: 'any' | 'open' | 'unknown';
 }
 
-export type BrowseView = 'list' | 'map';
+type BrowseView = 'list' | 'map';
 
 export interface BrowseState {
   /** What the search field holds. */
@@ -45,7 +45,7 @@ const NO_FILTERS: BrowseFilters = {
   hours: 'any',
 };
 
-export function isSearchable(text: string): boolean {
+function isSearchable(text: string): boolean {
   return text.trim().length >= MIN_SEARCH_LENGTH;
 }
 

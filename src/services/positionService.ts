@@ -15,9 +15,9 @@ export interface PositionState {
 
 export interface PositionService {
   store: StoreApi<PositionState>;
-  /** A failure keeps the previous position. */
-  requestPosition(): Promise<PositionResult['status']>;
-  /** Forgets the position, including that of a request still in progress. */
+  /** A timeout keeps the previous position; any other failure forgets it. */
+  requestPosition(): Promise<PositionResult['status'] | 'cancelled'>;
+  /** Forgets the position, and cancels a request in progress. */
   clearPosition(): void;
 }
 
@@ -40,11 +40,17 @@ export function createPositionService({
     async requestPosition() {
       store.setState({ isLocating: true });
       const result = await getPosition();
-      if (result.status === 'found' && store.getState().isLocating) {
-        const { coordinates, isApproximate } = result;
-        store.setState({ coordinates, isApproximate });
+      if (!store.getState().isLocating) {
+        return 'cancelled';
       }
-      store.setState({ isLocating: false });
+      if (result.status === 'found') {
+        const { coordinates, isApproximate } = result;
+        store.setState({ coordinates, isApproximate, isLocating: false });
+      } else {
+        store.setState(
+          result.status === 'timeout' ? { isLocating: false } : INITIAL_STATE,
+        );
+      }
       return result.status;
     },
     clearPosition: () => store.setState(INITIAL_STATE),

@@ -19,7 +19,7 @@ function normalizeText(text: string): string {
  * The directory stores "Marawi" while people type "Marawi City". A city that is
  * named like a province has the word already, so the town of Quezon gets none.
  */
-function addCitySuffix(city: string): string {
+export function addCitySuffix(city: string): string {
   const needsSuffix =
     city !== '' && !city.endsWith(' City') && !PROVINCE_FIRST_WORDS.has(city);
   return needsSuffix ? `${city} City` : city;

@@ -53,8 +53,7 @@ export const browse = {
     unknownCount_one: '{{count, grouped}} more place has unknown hours',
     unknownCount_other: '{{count, grouped}} more places have unknown hours',
     showUnknown: 'Show',
-    unknownNote: 'Hours unknown: these may be open',
-    showOpen: 'Open now',
+    unknownNote: 'These may be open. Check before you go.',
   },
   noMatch: {
     title: 'No places match',

@@ -59,8 +59,7 @@ export const browse: Translation<typeof english> = {
     unknownCount_other:
       'May {{count, grouped}} pang lugar na hindi alam ang oras',
     showUnknown: 'Ipakita',
-    unknownNote: 'Hindi alam ang oras: maaaring bukas ang mga ito',
-    showOpen: 'Bukas ngayon',
+    unknownNote: 'Maaaring bukas ang mga ito. Magtanong muna bago pumunta.',
   },
   noMatch: {
     title: 'Walang tugmang lugar',

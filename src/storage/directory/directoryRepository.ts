@@ -13,10 +13,11 @@ import type {
 } from '../../domain/types';
 import type { SqlReader } from '../../ports/SqlDatabase';
 import { queryDocuments } from './documents';
-import { findMapPoints, findPlaces, readPage } from './placeQueries';
+import { findPlaces, readPage, selectMatches } from './placeQueries';
 import { buildSelection } from './selection';
+import { resolveQuery } from './textSearch';
 
-export interface NameCount<Name extends string> {
+interface NameCount<Name extends string> {
   name: Name;
   placeCount: number;
 }
@@ -31,6 +32,7 @@ export interface DirectoryRepository {
   /** Returns the id that `id` was merged into, or else `id` itself. */
   resolvePlaceId(id: string): Promise<string>;
   findPlaces(query: PlaceQuery, range: PageRange): Promise<PlacePage>;
+  countPlaces(query: PlaceQuery): Promise<number>;
   /** Returns every place that `findPlaces` lists for `query`. */
   findMapPoints(query: PlaceQuery): Promise<MapPoint[]>;
   findNearest(
@@ -38,8 +40,8 @@ export interface DirectoryRepository {
     options: PlaceFilter & { limit: number },
   ): Promise<Place[]>;
   /** Omits provinces without a match, and sorts by name. */
-  getProvinceCounts(filter?: PlaceFilter): Promise<NameCount<Province>[]>;
-  getCityCounts(filter: PlaceFilter): Promise<NameCount<string>[]>;
+  getProvinceCounts(query?: PlaceQuery): Promise<NameCount<Province>[]>;
+  getCityCounts(query: PlaceQuery): Promise<NameCount<string>[]>;
   /** Sorts by place count, highest first. */
   getTowns(): Promise<Town[]>;
 }
@@ -67,11 +69,11 @@ export function createDirectoryRepository(
     return row?.id ?? id;
   }
 
-  function countByColumn<Name extends string>(
+  async function countByColumn<Name extends string>(
     column: 'province' | 'city',
-    filter: PlaceFilter,
+    query: PlaceQuery,
   ): Promise<NameCount<Name>[]> {
-    const { sql, params } = buildSelection(filter);
+    const { sql, params } = await selectMatches(database, query);
     return database.query(
       `SELECT ${column} AS name, count(*) AS placeCount ${sql}
         GROUP BY ${column} HAVING ${column} != '' ORDER BY ${column} COLLATE NOCASE`,
@@ -93,11 +95,19 @@ export function createDirectoryRepository(
         [JSON.stringify(placeIds)],
       ),
     findPlaces: (query, range) => findPlaces(database, query, range),
-    findMapPoints: query => findMapPoints(database, query),
+    countPlaces: async query =>
+      (await resolveQuery(database, query)).totalCount,
+    async findMapPoints(query) {
+      const { sql, params } = await selectMatches(database, query);
+      return database.query(
+        `SELECT id, places.name, places.category, city, lat, lng ${sql}`,
+        params,
+      );
+    },
     findNearest: (origin, { limit, ...filter }) =>
       readPage(database, buildSelection(filter), { offset: 0, limit }, origin),
-    getProvinceCounts: (filter = {}) => countByColumn('province', filter),
-    getCityCounts: filter => countByColumn('city', filter),
+    getProvinceCounts: (query = {}) => countByColumn('province', query),
+    getCityCounts: query => countByColumn('city', query),
     getTowns: () =>
       database.query(
         `SELECT city AS name, province, avg(lat) AS lat, avg(lng) AS lng, count(*) AS placeCount

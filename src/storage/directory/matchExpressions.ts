@@ -3,12 +3,16 @@ import {
   type QueryTerm,
 } from '../../domain/search/queryTerms';
 
-/** FTS5 expressions for one query. */
+/** FTS5 expressions for one query, most relevant first. `all` includes the others. */
 export interface MatchExpressions {
-  /** Matches every result. */
+  /** The name starts with the text. */
+  nameStart: string;
+  /** The name has every term. */
+  name: string;
+  /** Some column has each term. */
+  exact: string;
+  /** Also matches each term as a prefix, and two words written as one. */
   all: string;
-  /** Subsets of `all`, most relevant first. The last one is `all` itself. */
-  tiers: string[];
 }
 
 function formatTerm(term: QueryTerm, isPrefix: boolean): string {
@@ -37,8 +41,5 @@ export function buildMatchExpressions(words: string[]): MatchExpressions {
   const nameStart = `name:^"${words.join(' ')}"${
     lastTerm?.isListed ? '' : '*'
   }`;
-  return {
-    all,
-    tiers: [...new Set([nameStart, `name:(${exact})`, exact, all])],
-  };
+  return { nameStart, name: `name:(${exact})`, exact, all };
 }

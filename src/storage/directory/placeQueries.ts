@@ -1,6 +1,5 @@
 import type { PageRange, PlacePage, PlaceQuery } from '../../domain/directory';
 import { getUnitVector } from '../../domain/distance';
-import type { MapPoint } from '../../domain/map/MapPoint';
 import type { Coordinates, Place } from '../../domain/types';
 import type { SqlReader } from '../../ports/SqlDatabase';
 import { queryDocuments } from './documents';
@@ -54,14 +53,11 @@ export async function findPlaces(
   return { places, totalCount, correctedText };
 }
 
-export async function findMapPoints(
+/** Selects all places that `findPlaces` lists for `query`, in no set order. */
+export async function selectMatches(
   database: SqlReader,
   query: PlaceQuery,
-): Promise<MapPoint[]> {
+): Promise<Selection> {
   const { match } = await resolveQuery(database, query);
-  const { sql, params } = buildSelection(query, match?.all);
-  return database.query<MapPoint>(
-    `SELECT id, places.name, places.category, city, lat, lng ${sql}`,
-    params,
-  );
+  return buildSelection(query, match?.all);
 }

@@ -1,0 +1,72 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Place } from '../domain/types';
+import { useDistanceText } from '../hooks/useDistanceText';
+import { createThemedStyles } from '../styles/theme';
+import { radii, shadows, spacing } from '../styles/tokens';
+import { CategoryTile } from './CategoryTile';
+import { ClaimBadge } from './ClaimBadge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TILE_SIZE = 52;
+
+interface Props {
+  place: Place;
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A place as a card. Screen readers take its label from its texts. */
+export function PlaceRow({ place, onPress, style }: Props) {
+  const styles = useStyles();
+  const distanceText = useDistanceText(place);
+  return (
+    <Touchable
+      testID="place-row"
+      onPress={() => onPress()}
+      style={[styles.card, style]}
+    >
+      <CategoryTile category={place.category} size={TILE_SIZE} />
+      <View style={styles.content}>
+        <View style={styles.titleRow}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+            {place.name}
+          </Text>
+          {distanceText && (
+            <Text variant="label" color="accent">
+              {distanceText}
+            </Text>
+          )}
+        </View>
+        <Text variant="caption" color="secondaryText">
+          {[place.city, place.province].filter(Boolean).join(', ')}
+        </Text>
+        <View style={styles.badges}>
+          {place.badges.map(badge => (
+            <ClaimBadge key={badge} badge={badge} />
+          ))}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.card,
+  },
+  content: { flex: 1, justifyContent: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  name: { flex: 1 },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs + 2,
+    marginTop: spacing.xs,
+  },
+}));

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton } from '../../components/IconButton';
+import { Logo } from '../../components/Logo';
+import { SearchField } from '../../components/SearchField';
+import { useServices } from '../../hooks/useServices';
+import { sizes } from '../../styles/tokens';
+import { useRememberSearch } from './useRememberSearch';
+
+interface Props {
+  /** Replaces the logo with a button that closes the recent searches. */
+  isClosable: boolean;
+  onActiveChange(isActive: boolean): void;
+}
+
+export function BrowseSearchBar({ isClosable, onActiveChange }: Props) {
+  const { t } = useTranslation();
+  const { browse } = useServices();
+  const inputText = useStore(browse.store, state => state.inputText);
+  const rememberSearch = useRememberSearch();
+
+  function finishTyping(text: string) {
+    browse.submitText(text);
+    rememberSearch();
+    onActiveChange(false);
+    Keyboard.dismiss();
+  }
+
+  return (
+    <SearchField
+      variant="raised"
+      placeholder={t('browse.searchPlaceholder')}
+      value={inputText}
+      onChangeText={browse.setInputText}
+      onFocus={() => onActiveChange(true)}
+      // An empty field stays active, because a tap on a recent search can blur it.
+      onBlur={() => inputText !== '' && onActiveChange(false)}
+      onSubmitEditing={() => finishTyping(inputText)}
+      leading={
+        isClosable ? (
+          <IconButton
+            icon="arrow-left"
+            variant="filled"
+            label={t('browse.closeSearch')}
+            onPress={() => finishTyping('')}
+          />
+        ) : (
+          <Logo size={sizes.touchTarget} />
+        )
+      }
+    />
+  );
+}
