@@ -1,5 +1,7 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Place } from '../domain/types';
+import { OpenStatus } from '../features/hours/OpenStatus';
+import { NextIqamahBadge } from '../features/iqamah/NextIqamahBadge';
 import { useDistanceText } from '../hooks/useDistanceText';
 import { createThemedStyles } from '../styles/theme';
 import { radii, shadows, spacing } from '../styles/tokens';
@@ -41,10 +43,12 @@ export function PlaceRow({ place, onPress, style }: Props) {
         <Text variant="caption" color="secondaryText">
           {[place.city, place.province].filter(Boolean).join(', ')}
         </Text>
+        <OpenStatus place={place} />
         <View style={styles.badges}>
           {place.badges.map(badge => (
             <ClaimBadge key={badge} badge={badge} />
           ))}
+          {place.category === 'mosque' && <NextIqamahBadge place={place} />}
         </View>
       </View>
     </Touchable>

@@ -59,6 +59,10 @@ interface Dependencies {
   reportError: ErrorReporter;
 }
 
+function getFailure(error: unknown): UpdateFailure {
+  return isStorageError(error) ? 'storage_full' : 'failed';
+}
+
 export function createDirectoryService({
   database,
   api,
@@ -81,7 +85,7 @@ export function createDirectoryService({
       // The list works without the index, so a failed rebuild is not fatal.
       await ensureSearchIndex(database).catch(reportError);
     }
-    store.setState({ status: meta ? 'ready' : 'empty', meta });
+    store.setState({ status: meta ? 'ready' : 'empty', meta, failure: null });
   }
 
   const discardFile = shareRun(async () => {
@@ -101,7 +105,8 @@ export function createDirectoryService({
       })
       .catch(error => {
         reportError(error);
-        store.setState({ status: 'empty' });
+        store.setState({ status: 'empty', failure: getFailure(error) });
+        // The next call tries again.
         opening = undefined;
       });
     return opening;
@@ -134,10 +139,7 @@ export function createDirectoryService({
 
   const runUpdate = shareRun(async () => {
     store.setState({ isUpdating: true });
-    const outcome = await updateDirectory().catch(
-      (error): UpdateOutcome =>
-        isStorageError(error) ? 'storage_full' : 'failed',
-    );
+    const outcome = await updateDirectory().catch(getFailure);
     const isFailure =
       outcome === 'offline' ||
       outcome === 'failed' ||
@@ -172,6 +174,10 @@ export function createDirectoryService({
     open,
     async checkForUpdate({ force = false } = {}) {
       await open();
+      if (!opening) {
+        // The file could not be opened, so there is nowhere to download to.
+        return store.getState().failure ?? 'failed';
+      }
       return force || (await isCheckDue()) ? runUpdate() : 'not_due';
     },
   };

@@ -33,7 +33,11 @@ export function buildMatchExpressions(words: string[]): MatchExpressions {
   const lastTerm = terms[terms.length - 1];
   // A listed word ranks as a whole word: "pater" is the dish before Pateros.
   const exact = terms
-    .map(term => formatTerm(term, term === lastTerm && !term.isListed))
+    .map(term => {
+      const expression = formatTerm(term, term === lastTerm && !term.isListed);
+      // Mosques rank above a shop on Mosque Road.
+      return term.category ? `{name category}:${expression}` : expression;
+    })
     .join(' AND ');
   const prefixed = terms.map(term => formatTerm(term, true)).join(' AND ');
   const all =

@@ -58,6 +58,8 @@ export async function selectMatches(
   database: SqlReader,
   query: PlaceQuery,
 ): Promise<Selection> {
-  const { match } = await resolveQuery(database, query);
-  return buildSelection(query, match?.all);
+  const { match, totalCount } = await resolveQuery(database, query);
+  return totalCount === 0
+    ? { sql: 'FROM places WHERE FALSE', params: [] }
+    : buildSelection(query, match?.all);
 }

@@ -9,7 +9,7 @@ import {
 import { buildMatchSelection, buildSelection, countRows } from './selection';
 
 interface ResolvedQuery {
-  /** Absent when the query has no text. */
+  /** Absent when the text has no word. */
   match?: MatchExpressions;
   totalCount: number;
   correctedText?: string;
@@ -56,7 +56,12 @@ export async function resolveQuery(
 ): Promise<ResolvedQuery> {
   const words = splitQueryWords(query.text ?? '');
   if (words.length === 0) {
-    return { totalCount: await countRows(database, buildSelection(query)) };
+    // Text without a letter or digit, such as an emoji, matches nothing.
+    return {
+      totalCount: query.text?.trim()
+        ? 0
+        : await countRows(database, buildSelection(query)),
+    };
   }
   const match = buildMatchExpressions(words);
   const totalCount = await countRows(

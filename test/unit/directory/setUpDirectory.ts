@@ -2,8 +2,9 @@ import { FakeApiServer } from '../../../dev/fakes/FakeApiServer';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { FakeNetworkMonitor } from '../../../dev/fakes/FakeNetworkMonitor';
 import { createApiClient } from '../../../src/api/client';
-import type { Snapshot } from '../../../src/domain/types';
+import type { Place, Snapshot } from '../../../src/domain/types';
 import { createDirectoryService } from '../../../src/services/directoryService';
+import type { DirectoryRepository } from '../../../src/storage/directory/directoryRepository';
 import { BetterSqliteDatabase } from '../../fakes/BetterSqliteDatabase';
 import { parseManilaTime } from '../../helpers/time';
 
@@ -23,4 +24,12 @@ export async function setUpDirectory(
   expect(await directory.checkForUpdate()).toBe('updated');
   const { repository } = directory;
   return { directory, repository, launch, database, server, clock, network };
+}
+
+export async function listAllPlaces(
+  repository: DirectoryRepository,
+  text?: string,
+): Promise<Place[]> {
+  return (await repository.findPlaces({ text }, { offset: 0, limit: 1000 }))
+    .places;
 }

@@ -1,0 +1,279 @@
+import fc from 'fast-check';
+import type { PlaceQuery } from '../../../src/domain/directory';
+import type { Place } from '../../../src/domain/types';
+import type { DirectoryRepository } from '../../../src/storage/directory/directoryRepository';
+import {
+  buildMosque,
+  buildPlace,
+  buildSnapshot,
+} from '../../factories/directory';
+import { setUpDirectory } from './setUpDirectory';
+
+const CEBU = { city: 'Cebu City', province: 'Cebu' } as const;
+
+function buildShop(overrides: Partial<Place>): Place {
+  return buildPlace({
+    category: 'business',
+    subcategory: 'shop',
+    ...overrides,
+  });
+}
+
+const places = [
+  buildPlace({
+    name: "Amina's Kitchen",
+    address: '5 Globo de Oro, Quiapo',
+    badges: ['muslim_owned'],
+  }),
+  buildPlace({ name: 'Beef & Rice', ...CEBU }),
+  buildPlace({ name: 'Sugbo Grill', tags: ['beef'], ...CEBU, lat: 10.3 }),
+  buildPlace({ name: 'Doner Stop', tags: ['shawarma', 'biryani'] }),
+  buildPlace({
+    name: 'Ranao Diner',
+    tags: ['pastil'],
+    city: 'Marawi',
+    province: 'Lanao del Sur',
+  }),
+  buildPlace({
+    name: 'Lola Ina',
+    subcategory: 'carinderia',
+    tags: ['tiyula_itum'],
+  }),
+  buildMosque({ name: 'Masjid Al-Noor' }),
+  buildMosque({ name: 'Golden Mosque' }),
+  buildMosque({ name: 'مَسْجِد' }),
+  buildMosque({ name: 'Islamic Center', subcategory: '', ...CEBU }),
+  buildShop({ name: 'Abaca Crafts', address: '1 Golden Street, Mosque Lane' }),
+  buildShop({ name: 'Alfajr Books', city: 'Bongao', province: 'Tawi-Tawi' }),
+  buildShop({ name: 'Pateros Hardware', city: 'Pateros' }),
+  buildShop({ name: 'South Pharmacy', city: 'Parañaque' }),
+  buildShop({
+    name: 'Valley Tailor',
+    city: 'Sto. Niño',
+    province: 'South Cotabato',
+  }),
+  buildShop({ name: 'Lake Bikes', city: 'Santa Cruz', province: 'Laguna' }),
+  buildShop({ name: 'Fort Optical', city: 'Taguig' }),
+  buildShop({ name: 'Marawi Brassware' }),
+  buildShop({
+    name: 'River Rafts',
+    city: 'Cagayan de Oro',
+    province: 'Misamis Oriental',
+  }),
+  buildShop({ name: 'North Seeds', city: 'Tuguegarao', province: 'Cagayan' }),
+  buildShop({ name: 'Circle Prints', city: 'Quezon City' }),
+  buildShop({ name: 'Coconut Mill', city: 'Lucena', province: 'Quezon' }),
+  buildShop({ name: 'Island Nets', city: 'Quezon', province: 'Quezon' }),
+  buildShop({
+    name: 'Tuna Traders',
+    city: 'General Santos',
+    province: 'South Cotabato',
+  }),
+  buildPlace({
+    name: 'Reef Lodge',
+    category: 'stay',
+    subcategory: 'guest_house',
+    city: 'Mandaue',
+    province: 'Cebu',
+  }),
+];
+
+let repository: DirectoryRepository;
+
+beforeAll(async () => {
+  ({ repository } = await setUpDirectory(buildSnapshot(places)));
+});
+
+function search(text: string, query: PlaceQuery = {}) {
+  return repository.findPlaces({ text, ...query }, { offset: 0, limit: 50 });
+}
+
+async function findNames(text: string, query?: PlaceQuery): Promise<string[]> {
+  return (await search(text, query)).places.map(place => place.name);
+}
+
+function getNames(isIncluded: (place: Place) => boolean): string[] {
+  return places
+    .filter(isIncluded)
+    .map(place => place.name)
+    .sort();
+}
+
+test.each([
+  ['aminas', "Amina's Kitchen"],
+  ["amina's", "Amina's Kitchen"],
+  ['amina’s', "Amina's Kitchen"],
+  ['amina´s', "Amina's Kitchen"],
+  ['AMINA', "Amina's Kitchen"],
+  ['quiapo', "Amina's Kitchen"],
+  ['muslim-owned', "Amina's Kitchen"],
+  ['alnoor', 'Masjid Al-Noor'],
+  ['al noor', 'Masjid Al-Noor'],
+  ['al nur', 'Masjid Al-Noor'],
+  ['noor', 'Masjid Al-Noor'],
+  ['al fajr', 'Alfajr Books'],
+  ['tawitawi', 'Alfajr Books'],
+  ['tawi-tawi', 'Alfajr Books'],
+  ['paranaque', 'South Pharmacy'],
+  ['santo nino', 'Valley Tailor'],
+  ['sta cruz', 'Lake Bikes'],
+  ['sta. cruz city', 'Lake Bikes'],
+  ['beef and rice', 'Beef & Rice'],
+  ['masjid cebu', 'Islamic Center'],
+  ['mosques in cebu', 'Islamic Center'],
+  ['marawi city', 'Ranao Diner'],
+  ['city of taguig', 'Fort Optical'],
+  ['cdo', 'River Rafts'],
+  ['cagayan de oro city', 'River Rafts'],
+  ['qc', 'Circle Prints'],
+  ['quezon city', 'Circle Prints'],
+  ['gensan', 'Tuna Traders'],
+  ['general santos city', 'Tuna Traders'],
+  ['patil', 'Ranao Diner'],
+  ['karinderya', 'Lola Ina'],
+  ['tiula itum', 'Lola Ina'],
+  ['guesthouse', 'Reef Lodge'],
+  ['tuluyan sa cebu', 'Reef Lodge'],
+])('"%s" finds only %s, without a correction', async (text, expectedName) => {
+  const page = await search(text);
+  expect(page.places.map(place => place.name)).toEqual([expectedName]);
+  expect(page.correctedText).toBeUndefined();
+});
+
+test('Arabic text finds a name that has vowel marks', async () => {
+  expect((await findNames('مسجد'))[0]).toBe('مَسْجِد');
+});
+
+test.each([
+  'mosque',
+  'masjid',
+  'masjed',
+  'masgid',
+  'musalla',
+  'surau',
+  'langgal',
+  'masj',
+])('"%s" finds every mosque, whatever its name', async text => {
+  const names = (await findNames(text)).slice(0, 4);
+  expect(names.sort()).toEqual(getNames(place => place.category === 'mosque'));
+});
+
+test('"kainan" finds every food place', async () => {
+  expect((await findNames('kainan')).sort()).toEqual(
+    getNames(place => place.category === 'food'),
+  );
+});
+
+test('"ncr" finds every place in Metro Manila', async () => {
+  expect((await findNames('ncr')).sort()).toEqual(
+    getNames(place => place.province === 'Metro Manila'),
+  );
+});
+
+test.each([
+  ['pater', ['Ranao Diner', 'Pateros Hardware']],
+  ['golden mos', ['Golden Mosque', 'Abaca Crafts']],
+  ['marawi', ['Marawi Brassware', 'Ranao Diner']],
+])('"%s" ranks %j', async (text, expectedNames) => {
+  expect(await findNames(text)).toEqual(expectedNames);
+});
+
+test.each([
+  ['resturant', 'restaurant', 'Doner Stop'],
+  ['shwarma', 'shawarma', 'Doner Stop'],
+  ['biryain', 'biryani', 'Doner Stop'],
+  ['goldan mosque', 'golden mosque', 'Golden Mosque'],
+  ['goldan mosqeu', 'golden mosque', 'Golden Mosque'],
+  ['goldan mos', 'golden mos', 'Golden Mosque'],
+  ['sugbogrill', 'sugbo grill', 'Sugbo Grill'],
+  ['brasw', 'brassware', 'Marawi Brassware'],
+  ['reef rice', 'beef rice', 'Beef & Rice'],
+])('corrects "%s" to "%s"', async (text, expectedText, expectedName) => {
+  expect((await search(text)).correctedText).toBe(expectedText);
+  expect(await findNames(text)).toContain(expectedName);
+});
+
+test('does not correct a word that only the filters exclude', async () => {
+  expect(await search('beef', { category: 'stay' })).toEqual({
+    places: [],
+    totalCount: 0,
+  });
+});
+
+test.each(['"beef', 'beef*', '-beef', 'beef AND', '^beef', '(beef'])(
+  'treats %s as text',
+  async text => {
+    expect(await findNames(text)).toEqual(['Beef & Rice', 'Sugbo Grill']);
+  },
+);
+
+test.each([['NEAR('], ['name:zzz'], ['🍖🍖'], ['???'], ['x'.repeat(10_000)]])(
+  'finds nothing for operator-like text %#',
+  async text => {
+    expect(await findNames(text)).toEqual([]);
+  },
+);
+
+test('no text makes a query throw, and the count agrees with the rows', async () => {
+  const fragment = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 8 }),
+    fc.string({ maxLength: 8 }),
+    fc.constantFrom(
+      '"',
+      '*',
+      ' OR ',
+      ' NOT ',
+      'NEAR(',
+      'name:',
+      '\0',
+      '\ud800',
+      ' city ',
+      ' of ',
+      'beef ',
+      'mosqe ',
+      'sta ',
+      'al-',
+    ),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(fragment, { maxLength: 6 }), async fragments => {
+      const page = await search(fragments.join(''));
+      expect(page.places).toHaveLength(page.totalCount);
+    }),
+    { seed: 20270115, numRuns: 500 },
+  );
+});
+
+test('pages of a ranked search hold each match once, in order', async () => {
+  const pagedPlaces: Place[] = [];
+  for (let offset = 0; offset < 6; offset += 2) {
+    pagedPlaces.push(
+      ...(await repository.findPlaces({ text: 'mosque' }, { offset, limit: 2 }))
+        .places,
+    );
+  }
+  expect(pagedPlaces).toEqual((await search('mosque')).places);
+});
+
+test.each(['beef', 'beeef'])(
+  'the map has the places of the list for Food, Cebu and "%s"',
+  async text => {
+    const query = { text, category: 'food', province: 'Cebu' } as const;
+    const points = await repository.findMapPoints(query);
+    expect(points.map(point => point.name)).toEqual([
+      'Beef & Rice',
+      'Sugbo Grill',
+    ]);
+    expect(await findNames(text, query)).toEqual([
+      'Beef & Rice',
+      'Sugbo Grill',
+    ]);
+  },
+);
+
+test('an origin orders the matches by distance', async () => {
+  expect(await findNames('beef', { origin: { lat: 10, lng: 121 } })).toEqual([
+    'Sugbo Grill',
+    'Beef & Rice',
+  ]);
+});
