@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { BrowseScreen } from '../screens/BrowseScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabBar } from './TabBar';
@@ -19,7 +20,7 @@ export function TabNavigator() {
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Browse" component={View} />
+      <Tab.Screen name="Browse" component={BrowseScreen} />
       <Tab.Screen name="Saved" component={View} />
       <Tab.Screen name="Reminders" component={RemindersScreen} />
       <Tab.Screen name="Settings" component={View} />
