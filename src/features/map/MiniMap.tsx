@@ -28,6 +28,7 @@ export function MiniMap({ place }: Props) {
   );
   return (
     <View
+      testID="map-frame"
       role="figure"
       aria-label={t('map.miniMap', { name: place.name })}
       onLayout={onLayout}
