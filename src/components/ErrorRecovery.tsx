@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -13,12 +15,13 @@ interface Props {
   onRetry(): void;
 }
 
-/** Uses no navigation, because it may be shown in place of the navigator. */
 export function ErrorRecovery({ onRetry }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { crashLog } = useServices();
   const { shareText } = useExternalActions();
+  // Undefined when this screen is shown in place of the root navigator.
+  const navigation = useContext(NavigationContext);
   useAnnouncement(t('settings.recovery.title'));
   return (
     <SafeAreaView style={styles.screen}>
@@ -34,6 +37,13 @@ export function ErrorRecovery({ onRetry }: Props) {
             label={t('settings.recovery.retry')}
             onPress={onRetry}
           />
+          {navigation?.canGoBack() && (
+            <Button
+              variant="surface"
+              label={t('common.back')}
+              onPress={navigation.goBack}
+            />
+          )}
           <Button
             variant="link"
             label={t('settings.crashLog.share')}

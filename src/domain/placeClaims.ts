@@ -3,7 +3,7 @@ import { getDayNumber, parseIsoDate } from './manilaTime';
 import type { Badge, Place } from './types';
 
 /** "Muslim-owned" and "Vegetarian" say nothing about halal food. */
-export const HALAL_BADGES: Badge[] = ['all_halal', 'halal_options'];
+const HALAL_BADGES: Badge[] = ['all_halal', 'halal_options'];
 
 export function findHalalBadge(
   place: Pick<Place, 'badges'>,

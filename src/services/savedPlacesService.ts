@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { CATEGORIES, type Place } from '../domain/types';
+import { CATEGORIES } from '../domain/types';
 import type { KeyValueStorage } from '../ports/KeyValueStorage';
+import type { DirectoryRepository } from '../storage/directory/directoryRepository';
 import { createStoredList } from '../storage/storedRecord';
 
 // Holds enough to list a place after it has left the directory.
@@ -20,10 +21,7 @@ function removeDuplicates(savedPlaces: SavedPlace[]): SavedPlace[] {
 
 interface Dependencies {
   storage: KeyValueStorage;
-  repository: {
-    resolvePlaceId(placeId: string): Promise<string>;
-    getPlace(placeId: string): Promise<Place | undefined>;
-  };
+  repository: Pick<DirectoryRepository, 'getPlace'>;
 }
 
 export function createSavedPlacesService({
@@ -52,9 +50,7 @@ export function createSavedPlacesService({
     async syncWithDirectory(): Promise<void> {
       const currentPlaces = new Map<string, SavedPlace>();
       for (const { id } of await record.read()) {
-        const place = await repository.getPlace(
-          await repository.resolvePlaceId(id),
-        );
+        const place = await repository.getPlace(id);
         if (place) {
           currentPlaces.set(id, savedPlaceSchema.parse(place));
         }

@@ -10,5 +10,6 @@ export const saved = {
     message:
       'Tap the heart on a place to keep it here. Saved places work without signal.',
   },
+  download: 'Download it in Browse',
   failed: 'Couldn’t load the details of your saved places',
 } as const;

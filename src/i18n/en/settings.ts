@@ -10,9 +10,10 @@ export const settings = {
     check: 'Check for update',
     checking: 'Checking…',
     updated: 'Updated to the latest directory',
-    upToDate: 'Your directory is up to date',
+    up_to_date: 'Your directory is up to date',
     offline: 'You’re offline. Connect and try again.',
     failed: 'Couldn’t update right now. Try again later.',
+    storage_full: 'Not enough space. Free some storage and try again.',
     usingSaved: 'Using saved directory ({{date}})',
   },
   submissions: {
@@ -50,6 +51,8 @@ export const settings = {
     share: 'Share crash log',
     clear: 'Clear log',
     cleared: 'Crash log cleared',
+    clearFailed: 'Couldn’t clear the log. Try again.',
+    introTitle: 'Nothing personal is in it',
     emptyTitle: 'No crashes recorded',
     emptyMessage:
       'If the app hits an error, a short note appears here. It stays on this phone unless you share it.',
@@ -116,7 +119,6 @@ export const settings = {
     headline: 'Built on open data',
     summary:
       'Every listing names its own source. Editors and people like you add the rest.',
-    data: 'Data and maps',
     software: 'Open-source licences',
     places: 'Places',
     boundaries: 'City and province boundaries',

@@ -13,5 +13,6 @@ export const saved: Translation<typeof english> = {
     message:
       'I-tap ang puso sa isang lugar para maitabi ito rito. Mabubuksan ito kahit walang signal.',
   },
+  download: 'I-download sa Hanapin',
   failed: 'Hindi ma-load ang detalye ng mga naka-save na lugar',
 };

@@ -13,9 +13,10 @@ export const settings: Translation<typeof english> = {
     check: 'Tingnan kung may update',
     checking: 'Tinitingnan…',
     updated: 'Na-update na ang direktoryo',
-    upToDate: 'Pinakabago na ang direktoryo mo',
+    up_to_date: 'Pinakabago na ang direktoryo mo',
     offline: 'Offline ka. Kumonekta at subukan ulit.',
     failed: 'Hindi makapag-update ngayon. Subukan ulit mamaya.',
+    storage_full: 'Kulang ang storage. Magbakante at subukan ulit.',
     usingSaved: 'Gamit ang naka-save na direktoryo ({{date}})',
   },
   submissions: {
@@ -53,6 +54,8 @@ export const settings: Translation<typeof english> = {
     share: 'Ibahagi ang crash log',
     clear: 'Burahin ang log',
     cleared: 'Nabura na ang crash log',
+    clearFailed: 'Hindi mabura ang log. Subukan ulit.',
+    introTitle: 'Walang personal na laman',
     emptyTitle: 'Walang naitalang crash',
     emptyMessage:
       'Kapag nagka-error ang app, may maikling talang lalabas dito. Mananatili ito sa telepono maliban kung ibabahagi mo.',
@@ -119,7 +122,6 @@ export const settings: Translation<typeof english> = {
     headline: 'Mula sa open data',
     summary:
       'Nakasulat sa bawat lugar ang pinagmulan nito. Ang mga editor at mga tulad mo ang nagdaragdag ng iba pa.',
-    data: 'Datos at mapa',
     software: 'Mga lisensyang open source',
     places: 'Mga lugar',
     boundaries: 'Hangganan ng mga lungsod at probinsya',

@@ -14,8 +14,8 @@ function createService(
   return createSavedPlacesService({
     storage,
     repository: {
-      resolvePlaceId: async placeId => redirects[placeId] ?? placeId,
-      getPlace: async placeId => places.find(({ id }) => id === placeId),
+      getPlace: async placeId =>
+        places.find(({ id }) => id === (redirects[placeId] ?? placeId)),
     },
   });
 }
