@@ -9,8 +9,13 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useIsReducedMotion } from '../hooks/useIsReducedMotion';
 import { useServices } from '../hooks/useServices';
+import { CrashLogScreen } from '../screens/CrashLogScreen';
+import { DataSourcesScreen } from '../screens/DataSourcesScreen';
+import { DisclaimerScreen } from '../screens/DisclaimerScreen';
 import { OfflineMapsScreen } from '../screens/OfflineMapsScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { PlaceDetailScreen } from '../screens/PlaceDetailScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ReminderSettingsScreen } from '../screens/ReminderSettingsScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabNavigator } from './TabNavigator';
@@ -60,6 +65,11 @@ export function RootNavigator(props: Props) {
               component={ReminderSettingsScreen}
             />
             <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
+            <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+            <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="DataSources" component={DataSourcesScreen} />
+            <Stack.Screen name="CrashLog" component={CrashLogScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

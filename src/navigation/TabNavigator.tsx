@@ -2,9 +2,10 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
 import { BrowseScreen } from '../screens/BrowseScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
+import { SavedScreen } from '../screens/SavedScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
@@ -21,9 +22,9 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Browse" component={BrowseScreen} />
-      <Tab.Screen name="Saved" component={View} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
       <Tab.Screen name="Reminders" component={RemindersScreen} />
-      <Tab.Screen name="Settings" component={View} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
