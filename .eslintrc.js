@@ -23,7 +23,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['dist/', 'screenshots/', 'test-results/', '*.gen.ts'],
+  ignorePatterns: ['dist/', '/screenshots/', 'test-results/', '*.gen.ts'],
   settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx'] } } },
   rules: {
     'import/no-restricted-paths': [

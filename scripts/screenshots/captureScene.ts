@@ -64,13 +64,16 @@ export async function captureScene({
   });
   const { t } = createI18n(variant.language);
   const navigate: SceneContext['navigate'] = (name, params) =>
-    page.evaluate(
-      action => window.preview.navigationRef.dispatch(action),
-      { type: 'NAVIGATE', payload: { name, params } } as never,
-    );
+    page.evaluate(action => window.preview.navigationRef.dispatch(action), {
+      type: 'NAVIGATE',
+      payload: { name, params },
+    } as never);
 
   try {
-    const query = new URLSearchParams({ ...DEFAULT_SETTINGS, ...scene.settings });
+    const query = new URLSearchParams({
+      ...DEFAULT_SETTINGS,
+      ...scene.settings,
+    });
     await page.goto(`${previewUrl}?${query}`);
     await page.getByText(t('onboarding.guideTitle')).waitFor();
     if (!scene.isFirstLaunch) {
@@ -80,7 +83,8 @@ export async function captureScene({
       await page.getByRole('tab', { name: t('common.tabs.Browse') }).waitFor();
     }
     await page.waitForFunction(() => {
-      const { status, isUpdating } = window.preview.services.directory.store.getState();
+      const { status, isUpdating } =
+        window.preview.services.directory.store.getState();
       const isStalled = window.preview.fakes.api.mode === 'slow';
       return status !== 'loading' && (!isUpdating || isStalled);
     });

@@ -41,8 +41,12 @@ async function main() {
       variant: { type: 'string', default: '' },
     },
   });
-  const scenes = (await loadScenes()).filter(({ name }) => name.match(patterns.scene));
-  const variants = VARIANTS.filter(variant => getVariantName(variant).match(patterns.variant));
+  const scenes = (await loadScenes()).filter(({ name }) =>
+    name.match(patterns.scene),
+  );
+  const variants = VARIANTS.filter(variant =>
+    getVariantName(variant).match(patterns.variant),
+  );
   await buildPreview();
   const { url: previewUrl, close: closePreview } = await servePreview();
   const browser = await chromium.launch({ executablePath: findChromium() });

@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 import { sizes } from '../../src/styles/tokens';
 
-const CONTROL_SELECTOR = ['button', 'link', 'tab', 'switch', 'radio', 'checkbox']
+const CONTROL_SELECTOR = [
+  'button',
+  'link',
+  'tab',
+  'switch',
+  'radio',
+  'checkbox',
+]
   .map(role => `[role=${role}]`)
   .concat('button', 'input', 'textarea', 'select')
   .join();
