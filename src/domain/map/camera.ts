@@ -18,8 +18,8 @@ export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 18;
 /** Keeps the surroundings in view when the fitted positions are close together. */
 const MAX_FIT_ZOOM = 14;
-/** Room in points, on each side, for markers and the controls above them. */
-const FIT_PADDING = { horizontal: 48, vertical: 72 };
+/** Room in points for markers, and above them for the map's controls. */
+const FIT_PADDING = { side: 44, top: 124, bottom: 56 };
 
 /** The coordinates that the API accepts. The camera's centre stays inside. */
 export const COUNTRY_BOUNDS: Bounds = {
@@ -66,12 +66,18 @@ export function fitPositions(
   { width, height }: Size,
 ): Camera {
   const bounds = positions.length > 0 ? getBounds(positions) : COUNTRY_BOUNDS;
-  return clampCamera(
-    fitBounds(bounds, {
-      width: Math.max(width - 2 * FIT_PADDING.horizontal, 1),
-      height: Math.max(height - 2 * FIT_PADDING.vertical, 1),
-    }),
+  // A small view gives up at most half of its height.
+  const scale = Math.min(
+    height / 2 / (FIT_PADDING.top + FIT_PADDING.bottom),
+    1,
   );
+  const top = FIT_PADDING.top * scale;
+  const bottom = FIT_PADDING.bottom * scale;
+  const camera = fitBounds(bounds, {
+    width: Math.max(width - 2 * FIT_PADDING.side, 1),
+    height: Math.max(height - top - bottom, 1),
+  });
+  return panCamera(clampCamera(camera), { x: 0, y: (top - bottom) / 2 });
 }
 
 /** Moves the map's content by `offset` points, as a drag does. */

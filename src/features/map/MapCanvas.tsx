@@ -9,10 +9,13 @@ import { TilesNotice } from './TilesNotice';
 import { useBaseMap } from './useBaseMap';
 import { ZoomButtons } from './ZoomButtons';
 
-type Props = Omit<MapViewProps, 'onLoad' | 'onLoadFailure'>;
+interface Props extends Omit<MapViewProps, 'onLoad' | 'onLoadFailure'> {
+  /** Points at the top of the map that another view covers. */
+  topInset?: number;
+}
 
 /** The provider's map, or OfflineMapView in its place, with the controls. */
-export function MapCanvas(props: Props) {
+export function MapCanvas({ topInset = 0, ...props }: Props) {
   const { camera, isInteractive, onCameraChange } = props;
   const { t } = useTranslation();
   const colors = useColors();
@@ -37,7 +40,7 @@ export function MapCanvas(props: Props) {
         />
       )}
       {isInteractive && (
-        <View style={styles.controls}>
+        <View style={[styles.controls, { marginTop: topInset }]}>
           <View style={styles.notice}>
             {baseMap.areTilesMissing && !baseMap.isLoading && (
               <TilesNotice onRetry={baseMap.retry} />

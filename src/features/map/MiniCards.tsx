@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
+import { PlaceRow } from '../../components/PlaceRow';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDirectoryQuery } from '../../hooks/useDirectoryQuery';
@@ -48,8 +48,8 @@ export function MiniCards({ placeIds, onClose }: Props) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={isGroup && styles.groupList}
         renderItem={({ item: place }) => (
-          <ListRow
-            label={place.name}
+          <PlaceRow
+            place={place}
             onPress={() =>
               navigation.navigate('PlaceDetail', { placeId: place.id })
             }

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { panCamera } from '../../domain/map/camera';
 import type { MapPoint } from '../../domain/map/MapPoint';
 import { toScreenPoint, type Size } from '../../domain/map/projection';
+import { radii } from '../../styles/tokens';
 import { MapCanvas } from './MapCanvas';
 import { MiniCards } from './MiniCards';
 import { useFittedCamera } from './useFittedCamera';
@@ -21,6 +22,7 @@ function findPoints(points: MapPoint[], ids: string[]): MapPoint[] {
   return ids.length === 0 ? [] : points.filter(({ id }) => idSet.has(id));
 }
 
+/** Browse's map, whose top lies under the rounded corners of the header. */
 export function PlacesMap({ points, filterKey, size }: Props) {
   const { camera, setCamera } = useFittedCamera(points, size);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -61,6 +63,7 @@ export function PlacesMap({ points, filterKey, size }: Props) {
         }
         camera={camera}
         isInteractive
+        topInset={radii.hero}
         onCameraChange={setCamera}
         onSelect={selectPoints}
       />

@@ -35,7 +35,7 @@ const CENTER = { x: SIZE.width / 2, y: SIZE.height / 2 };
 describe.each([8, 12, 18])('at zoom %d', zoom => {
   it.each([
     ['Marawi', 8.0034, 124.2839, true],
-    ['Bongao', 5.04, 119.77, true],
+    ['Bongao', 5.0292, 119.7731, true],
     ['Mactan', 10.3, 123.98, true],
     ['Boracay', 11.985, 121.918, true],
     ['Manila Bay', 14.55, 120.78, false],
