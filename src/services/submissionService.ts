@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { SubmissionContent } from '../domain/submission/content';
 import {
   draftSchema,
-  getDraftKey,
   getDraftTarget,
+  hasTarget,
   type Draft,
   type DraftTarget,
 } from '../domain/submission/draft';
@@ -37,10 +37,6 @@ type SubmitOutcome =
   | { status: 'limited'; blockedMinutes: number };
 
 export type SubmissionService = ReturnType<typeof createSubmissionService>;
-
-function hasTarget(draft: Draft, target: DraftTarget): boolean {
-  return getDraftKey(getDraftTarget(draft)) === getDraftKey(target);
-}
 
 function createQueuedItem(
   { id, content, draft }: SubmitRequest,
@@ -105,9 +101,7 @@ export function createSubmissionService(dependencies: Dependencies) {
     discardDraft,
 
     /** Fills both stores from storage. */
-    async loadStores(): Promise<void> {
-      await Promise.all([queue.read(), drafts.read()]);
-    },
+    loadStores: () => Promise.all([queue.read(), drafts.read()]),
 
     /** Resolves once the item is stored, and rejects when it cannot be. */
     submit(request: SubmitRequest): Promise<SubmitOutcome> {

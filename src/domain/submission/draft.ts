@@ -11,19 +11,19 @@ const iqamahEntrySchema = z.object({
   text: z.string(),
 });
 
-/** The shape of the form's state. Its values may be incomplete or invalid. */
+/** The form's state, in display order. Its values may be incomplete or invalid. */
 export const formValuesSchema = z.object({
   reportType: z.enum([...REPORT_TYPES, '']),
   category: z.enum([...CATEGORIES, '']),
   name: z.string(),
   province: z.enum([...PROVINCES, '']),
-  city: z.string(),
-  address: z.string(),
-  pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
   iqamahEntries: z.array(iqamahEntrySchema),
   badges: z.array(z.enum(BADGES)),
   sourceLabel: z.string(),
   halalStatement: z.string(),
+  city: z.string(),
+  address: z.string(),
+  pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
   phone: z.string(),
   website: z.string(),
   facebook: z.string(),
@@ -64,9 +64,6 @@ export const EMPTY_FORM_VALUES: FormValues = {
   category: '',
   name: '',
   province: '',
-  city: '',
-  address: '',
-  pin: null,
   iqamahEntries: PRAYERS.map(prayer => ({
     prayer,
     sessionIndex: 0,
@@ -76,6 +73,9 @@ export const EMPTY_FORM_VALUES: FormValues = {
   badges: [],
   sourceLabel: '',
   halalStatement: '',
+  city: '',
+  address: '',
+  pin: null,
   phone: '',
   website: '',
   facebook: '',
@@ -100,9 +100,21 @@ export function getDraftKey({ placeId, submissionId }: DraftTarget): string {
   return placeId ? `place:${placeId}` : 'new';
 }
 
+export function hasTarget(draft: Draft, target: DraftTarget): boolean {
+  return getDraftKey(getDraftTarget(draft)) === getDraftKey(target);
+}
+
 export function areFormValuesEqual(a: FormValues, b: FormValues): boolean {
   // Parsing puts the keys of both objects in the schema's order.
   const serialize = (values: FormValues) =>
     JSON.stringify(formValuesSchema.parse(values));
   return serialize(a) === serialize(b);
+}
+
+/** Reports whether the draft holds nothing that the user entered. */
+export function isBlankDraft(draft: Draft): boolean {
+  return (
+    draft.replacedSubmissionId === undefined &&
+    areFormValuesEqual(draft.values, draft.prefill?.values ?? EMPTY_FORM_VALUES)
+  );
 }

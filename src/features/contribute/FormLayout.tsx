@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+
+export type FormMode = 'new' | 'correction' | 'edit';
+
+export interface FormModeProps {
+  mode: FormMode;
+  onChangeMode(mode: 'new' | 'correction'): void;
+}
+
+const KINDS = ['new', 'correction'] as const;
+
+/** The header and the type switch that every state of the form shares. */
+export function FormLayout({
+  mode,
+  onChangeMode,
+  children,
+  ...screenProps
+}: FormModeProps & ComponentProps<typeof Screen>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isEdit = mode === 'edit';
+  return (
+    <Screen
+      title={t(`contribute.titles.${mode}`)}
+      headerActions={
+        !isEdit && (
+          <Button
+            variant="link"
+            label={t('contribute.titles.history')}
+            onPress={() =>
+              navigation.navigate('MySubmissions', undefined, { pop: true })
+            }
+            style={styles.historyLink}
+          />
+        )
+      }
+      {...screenProps}
+    >
+      {!isEdit && (
+        <SegmentedControl
+          options={KINDS.map(value => ({
+            value,
+            label: t(`contribute.kinds.${value}`),
+          }))}
+          value={mode}
+          onChange={kind => kind !== mode && onChangeMode(kind)}
+        />
+      )}
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ historyLink: { maxWidth: '50%' } });

@@ -1,0 +1,73 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles, useColors } from '../../../styles/theme';
+import { fonts, sizes, spacing, typography } from '../../../styles/tokens';
+import { InputBox } from './InputBox';
+
+/** Digits and a separator. Android has no keypad that includes a colon. */
+export const TIME_KEYBOARD_TYPE =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
+
+export interface InputProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  isInvalid: boolean;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({
+  label,
+  isInvalid,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputProps) {
+  const colors = useColors();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <InputBox isInvalid={isInvalid} isFocused={isFocused}>
+      <TextInput
+        aria-label={label}
+        autoComplete="off"
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.secondaryText}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+        {...inputProps}
+      />
+      {trailing}
+    </InputBox>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.input,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    fontFamily: fonts.regular,
+    fontSize: typography.bodyLarge.fontSize,
+    color: colors.text,
+    // InputBox draws the focus ring.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 96,
+    maxHeight: 160,
+    paddingTop: spacing.md + 2,
+    paddingBottom: spacing.md + 2,
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useForm, type FieldErrors, type FieldPath } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { showToast } from '../../components/Toast';
+import { buildSubmissionContent } from '../../domain/submission/content';
+import {
+  formValuesSchema,
+  getDraftTarget,
+  type Draft,
+  type FormValues,
+} from '../../domain/submission/draft';
+import { createFormSchema } from '../../domain/submission/formSchema';
+import { useServices } from '../../hooks/useServices';
+import type { RootStackParamList } from '../../navigation/types';
+import { toastOnFailure } from './toastOnFailure';
+import { useDraftAutosave } from './useDraftAutosave';
+
+function findFirstInvalidField(
+  errors: FieldErrors<FormValues>,
+): FieldPath<FormValues> | undefined {
+  const name = formValuesSchema.keyof().options.find(key => errors[key]);
+  return name === 'iqamahEntries'
+    ? `${name}.${errors[name]?.findIndex?.(Boolean) ?? 0}.text`
+    : name;
+}
+
+/** The state and the actions of one form, which starts from `initialDraft`. */
+export function useSubmissionForm(
+  initialDraft: Draft,
+  onDiscarded: () => void,
+) {
+  const { t } = useTranslation();
+  const { submissions } = useServices();
+  const navigation = useNavigation<StackNavigationProp<RootStackParamList>>();
+  const { prefill } = initialDraft;
+  const resolver = useMemo(
+    () => zodResolver(createFormSchema(prefill)),
+    [prefill],
+  );
+  // The library would focus in mounting order, which is not the display order.
+  const form = useForm({
+    defaultValues: initialDraft.values,
+    resolver,
+    shouldFocusError: false,
+  });
+  // One id per form makes a double tap queue one item.
+  const [id] = useState(() => createUuid());
+  const [blockedMinutes, setBlockedMinutes] = useState<number>();
+  const isClosedRef = useRef(false);
+  useDraftAutosave(
+    form.subscribe,
+    initialDraft,
+    useCallback(() => isClosedRef.current, []),
+  );
+
+  // An effect runs after the errors have been laid out.
+  const [fieldToFocus, setFieldToFocus] = useState<{
+    name?: FieldPath<FormValues>;
+  }>({});
+  useEffect(
+    () => fieldToFocus.name && form.setFocus(fieldToFocus.name),
+    [fieldToFocus, form],
+  );
+
+  const submit = form.handleSubmit(
+    async values => {
+      Keyboard.dismiss();
+      const content = buildSubmissionContent(values, prefill);
+      const draft = {
+        ...initialDraft,
+        values: formValuesSchema.parse(form.getValues()),
+      };
+      const outcome = await toastOnFailure(
+        t,
+        submissions.submit({ id, content, draft }),
+      );
+      if (outcome?.status === 'limited') {
+        setBlockedMinutes(outcome.blockedMinutes);
+      } else if (outcome && !isClosedRef.current) {
+        isClosedRef.current = true;
+        navigation.popTo('MySubmissions');
+        if (!outcome.isOnline) {
+          showToast(t('contribute.toasts.queued'), { icon: 'cloud-off' });
+        }
+      }
+    },
+    errors => setFieldToFocus({ name: findFirstInvalidField(errors) }),
+  );
+
+  function discardDraft() {
+    toastOnFailure(
+      t,
+      submissions.discardDraft(getDraftTarget(initialDraft)).then(onDiscarded),
+    );
+  }
+
+  return {
+    form,
+    submit,
+    discardDraft,
+    blockedMinutes,
+    dismissLimit: () => setBlockedMinutes(undefined),
+  };
+}
