@@ -10,6 +10,7 @@ import {
   type Metrics,
 } from 'react-native-safe-area-context';
 import { ToastHost } from './components/Toast';
+import { SubmissionToasts } from './features/contribute/SubmissionToasts';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { RootStackParamList } from './navigation/types';
@@ -49,6 +50,7 @@ export function App({
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
               {isLoaded && <RootNavigator navigationRef={navigationRef} />}
               <ToastHost />
+              <SubmissionToasts />
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </QueryClientProvider>

@@ -12,11 +12,13 @@ import { useServices } from '../hooks/useServices';
 import { CrashLogScreen } from '../screens/CrashLogScreen';
 import { DataSourcesScreen } from '../screens/DataSourcesScreen';
 import { DisclaimerScreen } from '../screens/DisclaimerScreen';
+import { MySubmissionsScreen } from '../screens/MySubmissionsScreen';
 import { OfflineMapsScreen } from '../screens/OfflineMapsScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PlaceDetailScreen } from '../screens/PlaceDetailScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ReminderSettingsScreen } from '../screens/ReminderSettingsScreen';
+import { SubmissionFormScreen } from '../screens/SubmissionFormScreen';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -70,6 +72,14 @@ export function RootNavigator(props: Props) {
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="DataSources" component={DataSourcesScreen} />
             <Stack.Screen name="CrashLog" component={CrashLogScreen} />
+            <Stack.Screen
+              name="SubmissionForm"
+              component={SubmissionFormScreen}
+            />
+            <Stack.Screen
+              name="MySubmissions"
+              component={MySubmissionsScreen}
+            />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
