@@ -4,12 +4,12 @@ package osm
 import (
 	"bytes"
 	"cmp"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"strings"
 	"time"
 
-	"github.com/goccy/go-json"
 	"github.com/paulmach/orb"
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"

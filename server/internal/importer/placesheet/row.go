@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"gabayhalal/server/internal/directory"
+	"gabayhalal/server/internal/importer"
 	"gabayhalal/server/internal/importer/diagnostic"
 	"gabayhalal/server/internal/importer/table"
 )
@@ -68,7 +69,7 @@ func (reader *rowReader) findEditedColumns() {
 		cell := reader.sheet.Get(reader.row, field.Name)
 		switch {
 		case !reader.sheet.Has(field.Name):
-		case reader.stored != nil && cell == strings.TrimSpace(field.Format(reader.stored)):
+		case reader.stored != nil && isSameText(cell, field.Format(reader.stored)):
 		case keepsBlankFields && table.IsBlank(cell):
 		case table.IsBlank(cell) && slices.Contains(requiredColumns, field.Name):
 			reader.diagnostics.AddError(reader.getPosition(field.Name), "a value is required")
@@ -78,6 +79,11 @@ func (reader *rowReader) findEditedColumns() {
 			reader.editedColumns = append(reader.editedColumns, field.Name)
 		}
 	}
+}
+
+// isSameText ignores the white space that a file does not preserve.
+func isSameText(first, second string) bool {
+	return first == second || importer.CleanLines(first) == importer.CleanLines(second)
 }
 
 // validate reports each invalid field that has no error yet.

@@ -27,7 +27,7 @@ var badgesByKey = map[string]api.Badge{
 }
 
 var (
-	decimalDegrees     = regexp.MustCompile(`^[NE+]? ?(-?\d+(?:\.\d+)?) ?[°º]? ?[NE]?$`)
+	decimalDegrees     = regexp.MustCompile(`^[NE+]? ?(-?\d+(?:\.\d+)?(?:[eE][+-]?\d\d?)?) ?[°º]? ?[NE]?$`)
 	sexagesimalDegrees = regexp.MustCompile(`^(\d+) ?[°º] ?([0-5]?\d) ?['′’] ?([0-5]?\d(?:\.\d+)?) ?["″”] ?[NE]?$`)
 )
 

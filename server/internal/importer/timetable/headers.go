@@ -30,20 +30,20 @@ var prayerSpellings = []struct {
 	prayer  api.Prayer
 	pattern *regexp.Regexp
 }{
-	{api.PrayerFajr, regexp.MustCompile(`faj[aei]?r|s[uo]b[uo]?h|subu`)},
-	{api.PrayerDhuhr, regexp.MustCompile(`(dh?|dz|zh?|th|l)[uo]h[auo]?r`)},
-	{api.PrayerAsr, regexp.MustCompile(`as[ae]?r|ashar`)},
-	{api.PrayerMaghrib, regexp.MustCompile(`magh?r(i|ee?)b`)},
-	{api.PrayerIsha, regexp.MustCompile(`(a?i|ei?)s[hy]a+h?`)},
-	{api.PrayerJumuah, regexp.MustCompile(`j[uo]m+[uoa]+[ht]?|friday`)},
+	{api.PrayerFajr, regexp.MustCompile(`^(faj[aei]?r|s[uo]b[uo]?h|subu)$`)},
+	{api.PrayerDhuhr, regexp.MustCompile(`^((dh?|dz|zh?|th|l)[uo]h[auo]?r)$`)},
+	{api.PrayerAsr, regexp.MustCompile(`^(as[ae]?r|ashar)$`)},
+	{api.PrayerMaghrib, regexp.MustCompile(`^(magh?r(i|ee?)b)$`)},
+	{api.PrayerIsha, regexp.MustCompile(`^((a?i|ei?)s[hy]a+h?)$`)},
+	{api.PrayerJumuah, regexp.MustCompile(`^(j[uo]m+[uoa]+[ht]?|friday)$`)},
 }
 
 var (
 	iqamahMarker = regexp.MustCompile(`i[qk]ama+[ht]?|jam+a+[ht]?|congregation`)
-	adhanMarker  = regexp.MustCompile(`^(a(dh|z|th|dz)a+n|begins?|beginning|starts?|entry)$`)
+	adhanMarker  = regexp.MustCompile(`a(dh|z|th|dz)a+n|beginning|begins?|starts?|entry`)
 	fillerWords  = regexp.MustCompile(`times?|prayers?|sala+[ht]|session`)
 	// sessionNumber counts from 1, as a notice board does.
-	sessionNumber = regexp.MustCompile(`^([1-5])(st|nd|rd|th)?$`)
+	sessionNumber = regexp.MustCompile(`[1-5](st|nd|rd|th)?`)
 )
 
 var ruleColumnsByKey = map[string]string{
@@ -67,23 +67,17 @@ type heading struct {
 
 // parseHeading reads text such as "Esha", "Zohar Jama'at", "fajr_begins" or "2nd Jumu'ah".
 func parseHeading(text string) (heading, bool) {
-	key := fold.Key(text)
+	key := fillerWords.ReplaceAllString(fold.Key(text), "")
+	parsed := heading{isIqamah: iqamahMarker.MatchString(key), isAdhan: adhanMarker.MatchString(key)}
+	key = adhanMarker.ReplaceAllString(iqamahMarker.ReplaceAllString(key, ""), "")
+	if span := sessionNumber.FindStringIndex(key); span != nil {
+		parsed.sessionIndex, key = int(key[span[0]]-'1'), key[:span[0]]+key[span[1]:]
+	}
 	for _, spelling := range prayerSpellings {
-		span := spelling.pattern.FindStringIndex(key)
-		if span == nil {
-			continue
+		if spelling.pattern.MatchString(key) {
+			parsed.prayer = spelling.prayer
+			return parsed, parsed.sessionIndex == 0 || parsed.prayer == api.PrayerJumuah
 		}
-		remainder := fillerWords.ReplaceAllString(key[:span[0]]+key[span[1]:], "")
-		parsed := heading{
-			series:   series{prayer: spelling.prayer},
-			isIqamah: iqamahMarker.MatchString(remainder),
-			isAdhan:  adhanMarker.MatchString(remainder),
-		}
-		remainder = iqamahMarker.ReplaceAllString(remainder, "")
-		if match := sessionNumber.FindStringSubmatch(remainder); match != nil && parsed.prayer == api.PrayerJumuah {
-			parsed.sessionIndex, remainder = int(match[1][0]-'1'), ""
-		}
-		return parsed, remainder == "" || parsed.isAdhan
 	}
 	return heading{}, false
 }
@@ -107,7 +101,7 @@ func resolveCalendarHeaders(headers []string) []string {
 		key := fold.Key(header)
 		if parsed, found := parseHeading(header); found {
 			headings[index] = parsed
-		} else if key != "" && index > 0 && iqamahMarker.FindString(key) == strings.TrimSuffix(key, "time") {
+		} else if marker := strings.TrimSuffix(key, "time"); marker != "" && index > 0 && iqamahMarker.FindString(marker) == marker {
 			// "Fajr, Iqamah, Dhuhr, Iqamah": the column belongs to the prayer on its left.
 			headings[index] = heading{series: headings[index-1].series, isIqamah: true}
 		} else {

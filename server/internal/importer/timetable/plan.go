@@ -57,9 +57,12 @@ func PlanImport(sheet *table.Table, places []directory.Place, stored []directory
 	if sheet.Has("prayer") || sheet.Has("validFrom") {
 		read, merge = reader.readRules, mergeRules
 	}
-	importedByPlaceID, storedByPlaceID := directory.GroupIqamahTimes(read()), directory.GroupIqamahTimes(stored)
+	importedByPlaceID, storedByPlaceID := directory.GroupIqamahTimes(read()), directory.GroupIqamahTimes(sortDays(stored))
 	if len(diagnostics.Errors) > 0 {
 		return nil
+	}
+	if options.PlaceID != "" && len(importedByPlaceID) == 0 {
+		importedByPlaceID[options.PlaceID] = nil // With Replace, an empty file clears the timetable.
 	}
 
 	var changes []Change
@@ -79,6 +82,15 @@ func PlanImport(sheet *table.Table, places []directory.Place, stored []directory
 		}
 	}
 	return changes
+}
+
+// sortDays returns a copy of rules with days in the order that parseDays gives.
+func sortDays(rules []directory.IqamahTime) []directory.IqamahTime {
+	sorted := slices.Clone(rules)
+	for index := range sorted {
+		sorted[index].Days = slices.Compact(slices.Sorted(slices.Values(sorted[index].Days)))
+	}
+	return sorted
 }
 
 func (reader *sheetReader) checkPlace(placeID string) error {

@@ -124,9 +124,9 @@ func readRuleTime(rule *directory.IqamahTime, timeCell, offsetCell string) (colu
 }
 
 func parseWholeNumber(cell string) (int, error) {
-	number, err := strconv.Atoi(strings.TrimSuffix(cell, ".0"))
-	if err != nil {
+	number, err := strconv.ParseFloat(strings.Replace(cell, ",", ".", 1), 64)
+	if err != nil || number != float64(int32(number)) {
 		return 0, fmt.Errorf("%q is not a whole number", cell)
 	}
-	return number, nil
+	return int(number), nil
 }
