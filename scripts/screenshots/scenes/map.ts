@@ -66,7 +66,10 @@ export const scenes: Scene[] = [
     async prepare(context) {
       await openOfflineMaps(context);
       await downloadProvince(context, 'Cebu');
-      await pressButton(context, context.t('map.offline.delete', { province: 'Cebu' }));
+      await pressButton(
+        context,
+        context.t('map.offline.delete', { province: 'Cebu' }),
+      );
     },
   },
   {

@@ -33,6 +33,6 @@ export function getExpansionCamera(
   if (expansionZoom > MAX_ZOOM) {
     return undefined;
   }
-  // Half a level more separates the markers further, with the same clusters.
-  return { center, zoom: Math.min(expansionZoom + 0.5, MAX_ZOOM) };
+  // The fraction spreads the cluster's markers over most of a phone's width.
+  return { center, zoom: Math.min(expansionZoom + 0.75, MAX_ZOOM) };
 }

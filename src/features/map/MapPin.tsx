@@ -17,17 +17,16 @@ export function MapPin({ category, isSelected = false }: Props) {
   const styles = useStyles();
   const { width, height } = isSelected ? SELECTED_PIN_SIZE : PIN_SIZE;
   const backgroundColor = colors[category ?? 'text'];
-  const tailSize = width * 0.36;
-  const tail = {
-    width: tailSize,
-    height: tailSize,
-    bottom: tailSize * 0.15,
+  const head = {
+    width,
+    height: width,
+    borderRadius: width / 2,
+    borderBottomRightRadius: 3,
     backgroundColor,
   };
   return (
     <View style={[styles.pin, { width, height }]}>
-      <View style={[styles.head, { width, height: width, backgroundColor }]} />
-      <View style={[styles.tail, tail]} />
+      <View style={[styles.head, head]} />
       <View style={[styles.glyph, { width, height: width }]}>
         {category ? (
           <CategoryIcon category={category} size={width / 2} color="onText" />
@@ -41,15 +40,11 @@ export function MapPin({ category, isSelected = false }: Props) {
 
 const useStyles = createThemedStyles(colors => ({
   pin: { alignItems: 'center' },
+  // A square with three round corners, turned so that the fourth points down.
   head: {
-    borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.surface,
-    boxShadow: shadows.raised,
-  },
-  tail: {
-    position: 'absolute',
-    borderRadius: 2,
+    boxShadow: shadows.card,
     transform: [{ rotate: '45deg' }],
   },
   glyph: {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import type { Camera } from '../../../domain/map/projection';
 import { createThemedStyles } from '../../../styles/theme';
-import { fonts, spacing } from '../../../styles/tokens';
+import { fonts, radii, spacing } from '../../../styles/tokens';
 import { getScaleBar } from './scale';
 
 export const FOOTER_HEIGHT = 24;
@@ -24,13 +24,15 @@ export function MapFooter({ camera }: Props) {
   } as const;
   return (
     <View style={styles.footer}>
-      <View style={styles.scale}>
+      <View style={styles.tag}>
         <View style={[styles.bar, { width }]} />
         <Text aria-label={t('map.scale', { distance: text })} {...textProps}>
           {text}
         </Text>
       </View>
-      <Text {...textProps}>{t('map.credit')}</Text>
+      <View style={styles.tag}>
+        <Text {...textProps}>{t('map.credit')}</Text>
+      </View>
     </View>
   );
 }
@@ -38,8 +40,8 @@ export function MapFooter({ camera }: Props) {
 const useStyles = createThemedStyles(colors => ({
   footer: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: spacing.sm,
+    right: spacing.sm,
     bottom: 0,
     height: FOOTER_HEIGHT,
     alignItems: 'center',
@@ -47,7 +49,15 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },
-  scale: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs + 2,
+    paddingVertical: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
   bar: {
     height: 5,
     borderWidth: 1.5,

@@ -15,6 +15,9 @@ import {
 } from '../../../domain/map/projection';
 import type { Coordinates } from '../../../domain/types';
 
+/** Splits clusters this early, where their markers just stop overlapping. */
+const ZOOM_BIAS = 0.25;
+
 interface Pin extends Point {
   kind: 'pin';
   point: MapPoint;
@@ -54,7 +57,7 @@ export function findMarkers(
 ): Marker[] {
   const { west, south, east, north } = getVisibleBounds(viewport);
   const markers = index
-    .getClusters([west, south, east, north], viewport.camera.zoom)
+    .getClusters([west, south, east, north], viewport.camera.zoom + ZOOM_BIAS)
     .map(({ geometry, properties }): Marker => {
       if (!('cluster' in properties)) {
         return createPin(properties, viewport);

@@ -104,10 +104,21 @@ export function layOutLabels({
     const size = estimateTextSize(text);
     const box = centerBox(position, size);
     const obstacle = obstacles.find(other => isOverlapping(box, other.box));
-    addLabel(
-      { key, kind: 'town', text, anchor: obstacle?.marker ?? position },
-      obstacle ? getBoxesBelowAndAbove(obstacle.box, size).slice(0, 1) : [box],
-    );
+    if (!obstacle) {
+      addLabel({ key, kind: 'town', text, anchor: position }, [box]);
+      return;
+    }
+    const { marker } = obstacle;
+    // A name next to a marker reads as that marker's town.
+    const isMisleading =
+      (marker.kind === 'pin' && marker.point.city !== text) ||
+      labels.some(label => label.anchor === marker);
+    if (!isMisleading) {
+      addLabel(
+        { key, kind: 'town', text, anchor: marker },
+        getBoxesBelowAndAbove(obstacle.box, size),
+      );
+    }
   }
 
   const bounds = getVisibleBounds(viewport);

@@ -1,7 +1,7 @@
 import { getWorldSize, type Camera } from '../../../domain/map/projection';
 
 const EQUATOR_METERS = 40_075_017;
-const MAX_BAR_WIDTH = 64;
+const MAX_BAR_WIDTH = 56;
 
 /** Returns the longest bar of 1, 2 or 5 times a power of ten metres that fits. */
 export function getScaleBar({ center, zoom }: Camera) {
