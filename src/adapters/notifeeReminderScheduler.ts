@@ -80,6 +80,16 @@ async function getAlarmType(): Promise<AlarmType> {
 }
 
 /**
+ * Android keeps the latest tap until it is read here, also after reporting it
+ * as a PRESS event. iOS reports a launch tap only as that event.
+ */
+async function takeLaunchPlaceId(): Promise<string | undefined> {
+  const launch =
+    Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
+  return readContent(launch?.notification)?.placeId;
+}
+
+/**
  * Registers Notifee's event handlers, so call it once, at module scope.
  * `onDelivery` runs after each delivered alert: always on Android, where it may
  * run without a UI, and in the foreground on iOS.
@@ -102,18 +112,15 @@ export function createNotifeeReminderScheduler(
   async function handleEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS) {
       handleTap(readContent(detail.notification)?.placeId);
+      await takeLaunchPlaceId();
     } else if (type === EventType.DELIVERED) {
       await onDelivery();
     }
   }
 
-  // iOS reports a launch tap as a PRESS event. Android does so only when the
-  // headless task starts, and always through getInitialNotification.
   async function handleLaunchTap(): Promise<void> {
-    const launch =
-      Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
-    const placeId =
-      unhandledPlaceId ?? readContent(launch?.notification)?.placeId;
+    const launchPlaceId = await takeLaunchPlaceId();
+    const placeId = unhandledPlaceId ?? launchPlaceId;
     unhandledPlaceId = undefined;
     handleTap(placeId);
   }

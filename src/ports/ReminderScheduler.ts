@@ -33,7 +33,8 @@ export interface ReminderScheduler {
   displayNow(content: AlertContent): Promise<void>;
   /**
    * Calls `listener` for each tap on an alert that has a `placeId`, including
-   * the tap that launched the app. Returns a function that removes it.
+   * the tap that launched the app, which Android may report twice. Returns a
+   * function that removes the listener.
    */
   subscribeToTaps(listener: (placeId: string) => void): () => void;
 }
