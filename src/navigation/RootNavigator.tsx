@@ -67,7 +67,11 @@ export function RootNavigator(props: Props) {
               component={ReminderSettingsScreen}
             />
             <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
-            <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+            <Stack.Screen
+              name="PlaceDetail"
+              component={PlaceDetailScreen}
+              getId={({ params }) => params.placeId}
+            />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen name="DataSources" component={DataSourcesScreen} />

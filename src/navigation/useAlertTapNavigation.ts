@@ -1,7 +1,4 @@
-import {
-  StackActions,
-  type NavigationContainerRef,
-} from '@react-navigation/native';
+import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from '../hooks/useServices';
 import type { RootStackParamList } from './types';
@@ -15,7 +12,7 @@ export function useAlertTapNavigation(
   useEffect(() => {
     if (isReady) {
       return reminders.subscribeToAlertTaps(placeId =>
-        navigation.dispatch(StackActions.push('PlaceDetail', { placeId })),
+        navigation.navigate('PlaceDetail', { placeId }),
       );
     }
   }, [isReady, navigation, reminders]);
