@@ -2,6 +2,11 @@ import { z } from 'zod';
 import type { ApiClient } from '../api/client';
 import type { Snapshot } from '../domain/types';
 
+export type DirectoryApi = Pick<
+  ApiClient,
+  'getDirectoryVersion' | 'getSnapshot'
+>;
+
 const versionSchema = z.object({
   version: z.int().positive(),
   publishedAt: z.iso.datetime({ offset: true }),
@@ -13,7 +18,7 @@ const versionSchema = z.object({
  * for a malformed envelope; SQL constraints validate the rows during the import.
  */
 export async function downloadNewerSnapshot(
-  api: ApiClient,
+  api: DirectoryApi,
   savedVersion?: number,
 ): Promise<Snapshot | null> {
   if (savedVersion !== undefined) {

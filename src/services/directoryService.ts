@@ -1,6 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ApiClient } from '../api/client';
 import type { DirectoryMeta } from '../domain/directory';
 import type { Clock } from '../ports/Clock';
 import type { ErrorReporter } from '../ports/ErrorReporter';
@@ -22,7 +21,7 @@ import {
   isCorruptionError,
   isStorageError,
 } from '../storage/directory/sqliteErrors';
-import { downloadNewerSnapshot } from './directoryDownload';
+import { downloadNewerSnapshot, type DirectoryApi } from './directoryDownload';
 import { shareRun } from './shareRun';
 
 export type UpdateFailure = 'offline' | 'failed' | 'storage_full';
@@ -53,7 +52,7 @@ export interface DirectoryService {
 
 interface Dependencies {
   database: SqlDatabase;
-  api: ApiClient;
+  api: DirectoryApi;
   clock: Clock;
   network: NetworkMonitor;
   reportError: ErrorReporter;
