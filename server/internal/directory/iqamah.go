@@ -73,7 +73,7 @@ func (row *IqamahTime) FormatTime() string {
 	return row.Time
 }
 
-// String describes the rule without its place, and differs for different rules.
+// String describes the rule without its place.
 func (row *IqamahTime) String() string {
 	text := fmt.Sprintf("%s %s", row.Prayer, row.FormatTime())
 	if row.SessionIndex > 0 {

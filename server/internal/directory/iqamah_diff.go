@@ -1,5 +1,7 @@
 package directory
 
+import "gabayhalal/server/api"
+
 // IqamahDiff is the difference between two timetables of one place.
 type IqamahDiff struct {
 	Removed []IqamahTime `json:"removed,omitempty"`
@@ -17,15 +19,32 @@ func DiffIqamahTimes(before, after []IqamahTime) IqamahDiff {
 }
 
 func subtractIqamahTimes(rows, excludedRows []IqamahTime) []IqamahTime {
-	isExcluded := make(map[string]bool, len(excludedRows))
+	isExcluded := make(map[iqamahKey]bool, len(excludedRows))
 	for _, row := range excludedRows {
-		isExcluded[row.String()] = true
+		isExcluded[row.getKey()] = true
 	}
 	var remainingRows []IqamahTime
 	for _, row := range rows {
-		if !isExcluded[row.String()] {
+		if !isExcluded[row.getKey()] {
 			remainingRows = append(remainingRows, row)
 		}
 	}
 	return remainingRows
+}
+
+// iqamahKey is a comparable form of an IqamahTime without its place.
+type iqamahKey struct {
+	prayer             api.Prayer
+	time               string
+	sessionIndex       int
+	dayMask            uint
+	validFrom, validTo Date
+}
+
+func (row *IqamahTime) getKey() iqamahKey {
+	key := iqamahKey{row.Prayer, row.FormatTime(), row.SessionIndex, 0, row.ValidFrom, row.ValidTo}
+	for _, day := range row.Days {
+		key.dayMask |= 1 << uint(day)
+	}
+	return key
 }

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"sync"
 	"time"
 
 	"gabayhalal/server/api"
@@ -41,6 +42,10 @@ type Result struct {
 // transaction's lock orders concurrent calls, so versions have no gaps.
 func Publish(ctx context.Context, database *store.Store, options Options) (result Result, err error) {
 	err = database.RunTransaction(ctx, func(transaction *store.Transaction) error {
+		previous, err := getPreviousVersion(ctx, transaction)
+		if err != nil {
+			return err
+		}
 		places, err := transaction.ListPlaces(ctx)
 		if err != nil {
 			return err
@@ -54,7 +59,7 @@ func Publish(ctx context.Context, database *store.Store, options Options) (resul
 			return err
 		}
 		result.Warnings = listWarnings(content, iqamahTimes, directory.GetManilaDate(options.Now))
-		return result.createVersion(ctx, transaction, content, nil, options)
+		return result.createVersion(ctx, transaction, previous, content, nil, options)
 	})
 	return result, err
 }
@@ -64,6 +69,10 @@ func Publish(ctx context.Context, database *store.Store, options Options) (resul
 func Rollback(ctx context.Context, database *store.Store, version int, options Options) (result Result, err error) {
 	options.AllowRemovals = true
 	err = database.RunTransaction(ctx, func(transaction *store.Transaction) error {
+		previous, err := getPreviousVersion(ctx, transaction)
+		if err != nil {
+			return err
+		}
 		restored, err := transaction.GetSnapshot(ctx, version)
 		if err != nil {
 			return err
@@ -72,30 +81,31 @@ func Rollback(ctx context.Context, database *store.Store, version int, options O
 		if err != nil {
 			return err
 		}
-		return result.createVersion(ctx, transaction, content, &version, options)
+		return result.createVersion(ctx, transaction, previous, content, &version, options)
 	})
 	return result, err
 }
 
 func (result *Result) createVersion(
-	ctx context.Context, transaction *store.Transaction, content *snapshot.Content, restoredVersion *int, options Options,
+	ctx context.Context, transaction *store.Transaction,
+	previous previousVersion, content *snapshot.Content, restoredVersion *int, options Options,
 ) error {
-	previousVersion, previousContent, err := getLatestContent(ctx, transaction)
+	previousContent, err := previous.getContent()
 	if err != nil {
 		return err
 	}
 	result.Diff = snapshot.DiffContents(previousContent, content)
-	if result.Diff.IsEmpty() && previousVersion.Version >= options.MinVersion {
-		result.Version, result.IsUnchanged = previousVersion, true
+	if result.Diff.IsEmpty() && previous.Version >= options.MinVersion {
+		result.Version, result.IsUnchanged = previous.DirectoryVersion, true
 		return nil
 	}
 	removedCount := len(result.Diff.Removed)
-	if removedCount*100 > previousVersion.PlaceCount*maxRemovalPercent && !options.AllowRemovals {
+	if removedCount*100 > previous.PlaceCount*maxRemovalPercent && !options.AllowRemovals {
 		return fmt.Errorf("this removes %d of %d published places, which is over %d%%; pass --allow-removals to confirm",
-			removedCount, previousVersion.PlaceCount, maxRemovalPercent)
+			removedCount, previous.PlaceCount, maxRemovalPercent)
 	}
 	result.Version = api.DirectoryVersion{
-		Version:     max(previousVersion.Version+1, options.MinVersion),
+		Version:     max(previous.Version+1, options.MinVersion),
 		PublishedAt: options.Now.UTC().Truncate(time.Second),
 		PlaceCount:  len(content.Places),
 	}
@@ -110,15 +120,23 @@ func (result *Result) createVersion(
 	return transaction.InsertSnapshot(ctx, published)
 }
 
-// getLatestContent returns version 0 and no places before the first publish.
-func getLatestContent(ctx context.Context, transaction *store.Transaction) (api.DirectoryVersion, *snapshot.Content, error) {
+// previousVersion is version 0, with no places, before the first publish.
+type previousVersion struct {
+	api.DirectoryVersion
+	getContent func() (*snapshot.Content, error)
+}
+
+// getPreviousVersion decodes the content while the caller reads the next one,
+// since these are the slowest steps of a publish.
+func getPreviousVersion(ctx context.Context, transaction *store.Transaction) (previousVersion, error) {
 	latest, err := transaction.GetLatestSnapshot(ctx)
 	if errors.Is(err, store.ErrNotFound) {
-		return api.DirectoryVersion{}, &snapshot.Content{}, nil
+		return previousVersion{getContent: func() (*snapshot.Content, error) { return &snapshot.Content{}, nil }}, nil
 	}
 	if err != nil {
-		return api.DirectoryVersion{}, nil, err
+		return previousVersion{}, err
 	}
-	content, err := latest.Decode()
-	return latest.DirectoryVersion, content, err
+	getContent := sync.OnceValues(latest.Decode)
+	go func() { _, _ = getContent() }()
+	return previousVersion{latest.DirectoryVersion, getContent}, nil
 }
