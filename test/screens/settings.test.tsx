@@ -134,7 +134,9 @@ describe('pages', () => {
   it('counts the offline provinces', async () => {
     const { services } = await openSettings();
 
-    await act(() => services.offlineMaps.downloadProvince('Metro Manila'));
+    act(() => {
+      services.offlineMaps.downloadProvince('Metro Manila');
+    });
     await advanceTimers(30_000);
 
     expect(
