@@ -24,7 +24,19 @@ export function SettingsScreen() {
   const { deviceInfo } = useServices();
   const provinceCount = useOfflineProvinceCount();
   return (
-    <Screen isTab title={t('settings.title')}>
+    <Screen
+      isTab
+      title={t('settings.title')}
+      headerActions={
+        <Text
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.3}
+        >
+          {t('settings.appVersion', { version: deviceInfo.appVersion })}
+        </Text>
+      }
+    >
       <DirectoryCard />
       <ListCard>
         <SubmissionsRow />
@@ -51,9 +63,6 @@ export function SettingsScreen() {
         ))}
       </ListCard>
       <DeleteDataCard />
-      <Text variant="caption" color="secondaryText" align="center">
-        {t('settings.appVersion', { version: deviceInfo.appVersion })}
-      </Text>
     </Screen>
   );
 }

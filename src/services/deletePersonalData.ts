@@ -12,6 +12,7 @@ export async function deletePersonalData(services: Services): Promise<boolean> {
     services.submissions.deleteAll(),
     services.recentSearches.deleteAll(),
     services.savedPlaces.deleteAll(),
+    services.offlineMaps.deleteAll(),
     services.crashLog.deleteAll(),
   ]);
   const failures = results.filter(result => result.status === 'rejected');

@@ -8,7 +8,7 @@ import {
   buildSnapshot,
 } from '../factories/directory';
 import { pressButton } from '../helpers/pressButton';
-import { launchApp, renderApp } from '../helpers/renderApp';
+import { advanceTimers, launchApp, renderApp } from '../helpers/renderApp';
 
 const mosque = buildMosque({ name: 'Masjid As-Salam' });
 const snapshot = buildSnapshot([mosque], {
@@ -47,6 +47,7 @@ async function countPersonalData(services: Services) {
     drafts: services.submissions.draftStore.getState().length,
     recentSearches: services.recentSearches.store.getState().length,
     savedPlaces: services.savedPlaces.store.getState().length,
+    offlineMaps: services.offlineMaps.store.getState().packs.length,
     crashes: services.crashLog.store.getState().length,
     positions: services.position.store.getState().coordinates ? 1 : 0,
   };
@@ -55,6 +56,10 @@ async function countPersonalData(services: Services) {
 async function deleteAllData() {
   const app = await renderApp({ snapshot });
   app.device.positionProvider.setPosition(mosque);
+  act(() => {
+    app.services.offlineMaps.downloadProvince(mosque.province);
+  });
+  await advanceTimers(30_000);
   await act(async () => app.device.network.setOnline(false));
   await act(() => createPersonalData(app.services));
   await app.navigate('Tabs', { screen: 'Settings' });

@@ -14,13 +14,17 @@ function createDetailScene(
     async prepare(context) {
       await turnOnNearMe(context);
       await context.navigate('PlaceDetail', { placeId });
+      await context.page.getByRole('progressbar').waitFor({ state: 'hidden' });
       await prepare?.(context);
     },
   };
 }
 
 async function scrollToEnd({ page, t }: SceneContext) {
-  await page.getByText(t('detail.nearby.caption')).or(page.getByText(t('detail.nearby.add'))).waitFor();
+  await page
+    .getByText(t('detail.nearby.caption'))
+    .or(page.getByText(t('detail.nearby.add')))
+    .waitFor();
   await page.getByText(t('detail.suggestCorrection')).scrollIntoViewIfNeeded();
 }
 
@@ -45,7 +49,9 @@ export const scenes: Scene[] = [
   createDetailScene('restaurant', 'ranao'),
   createDetailScene('restaurant-end', 'ranao', scrollToEnd),
   createDetailScene('numbers', 'ranao', ({ page, t }) =>
-    page.getByRole('button', { name: t('detail.actions.call'), exact: true }).click(),
+    page
+      .getByRole('button', { name: t('detail.actions.call'), exact: true })
+      .click(),
   ),
   createDetailScene('saved', 'barakah', ({ page, t }) =>
     page.getByRole('button', { name: t('saved.save') }).click(),

@@ -32,12 +32,30 @@ export const scenes: Scene[] = [
     settings: { network: 'offline' },
     prepare: openFromSettings('settings.directory.check'),
   },
-  { name: 'settings-language', prepare: openFromSettings('settings.language.title') },
-  { name: 'settings-delete', prepare: openFromSettings('settings.deleteData.title') },
-  { name: 'settings-disclaimer', prepare: openFromSettings('settings.disclaimer.title') },
-  { name: 'settings-privacy', prepare: openFromSettings('settings.privacy.title') },
-  { name: 'settings-sources', prepare: openFromSettings('settings.sources.title') },
-  { name: 'settings-crash-log-empty', prepare: openFromSettings('settings.crashLog.title') },
+  {
+    name: 'settings-language',
+    prepare: openFromSettings('settings.language.title'),
+  },
+  {
+    name: 'settings-delete',
+    prepare: openFromSettings('settings.deleteData.title'),
+  },
+  {
+    name: 'settings-disclaimer',
+    prepare: openFromSettings('settings.disclaimer.title'),
+  },
+  {
+    name: 'settings-privacy',
+    prepare: openFromSettings('settings.privacy.title'),
+  },
+  {
+    name: 'settings-sources',
+    prepare: openFromSettings('settings.sources.title'),
+  },
+  {
+    name: 'settings-crash-log-empty',
+    prepare: openFromSettings('settings.crashLog.title'),
+  },
   {
     name: 'settings-crash-log',
     async prepare({ navigate, page }) {

@@ -44,9 +44,10 @@ export function PlaceDetails({ place }: Props) {
       <PlaceActions place={place} />
       {isMosque && <MosqueTimes place={place} />}
       {hasStatementCard && <StatementCard place={place} />}
-      {staleNotice}
+      {hasStatementCard && staleNotice}
       <VisitCard place={place} />
       <NearbyPlaces origin={place} />
+      {!hasStatementCard && staleNotice}
       {!hasStatementCard && (
         <Text variant="caption" color="secondaryText" align="center">
           {formatSource(t, place)}

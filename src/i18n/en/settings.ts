@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Settings',
-  appVersion: 'Gabay Halal {{version}}',
+  appVersion: 'App version {{version}}',
   directory: {
     count_one: '{{count, grouped}} place saved',
     count_other: '{{count, grouped}} places saved',
@@ -12,7 +12,7 @@ export const settings = {
     updated: 'Updated to the latest directory',
     up_to_date: 'Your directory is up to date',
     offline: 'You’re offline. Connect and try again.',
-    failed: 'Couldn’t update right now. Try again later.',
+    failed: 'Couldn’t update. Try again later.',
     storage_full: 'Not enough space. Free some storage and try again.',
     usingSaved: 'Using saved directory ({{date}})',
   },
@@ -37,7 +37,7 @@ export const settings = {
     title: 'Delete all my data',
     question: 'Delete all your data?',
     message:
-      'This removes your reminders and their alerts, saved places, submissions and drafts, recent searches and the crash log from this phone. Submissions still in the queue won’t be sent.\n\nThe directory and offline maps stay. You can’t undo this.',
+      'This removes your reminders and their alerts, saved places, submissions and drafts, recent searches, offline maps and the crash log from this phone. Submissions still in the queue won’t be sent.\n\nThe directory stays. You can’t undo this.',
     confirm: 'Delete everything',
     done: 'Your data was deleted',
     failed: 'Some of your data couldn’t be deleted',
@@ -55,7 +55,7 @@ export const settings = {
     introTitle: 'Nothing personal is in it',
     emptyTitle: 'No crashes recorded',
     emptyMessage:
-      'If the app hits an error, a short note appears here. It stays on this phone unless you share it.',
+      'If the app hits an error, a short note appears here. It stays on this phone unless you choose to share it.',
   },
   recovery: {
     title: 'Something went wrong',
@@ -99,7 +99,7 @@ export const settings = {
     },
     stored: {
       title: 'Kept on this phone',
-      text: 'Your reminders, saved places, recent searches, submissions, drafts and settings. Searching sends nothing. The crash log leaves this phone only if you share it.',
+      text: 'Your reminders, saved places, recent searches, submissions, drafts, offline maps and settings. Searching sends nothing. The crash log leaves this phone only if you share it.',
     },
     server: {
       title: 'Sent to our server',
@@ -111,7 +111,7 @@ export const settings = {
     },
     deletion: {
       title: 'Deleting your data',
-      text: '“Delete all my data” in Settings clears this phone. It keeps your language, offline maps and the times of your latest submissions, for the hourly limit. It can’t take back a submission that was already sent.',
+      text: '“Delete all my data” in Settings clears this phone. It keeps the directory, your language and, for the hourly limit, the times of your latest submissions. It can’t take back a submission that was already sent.',
     },
   },
   sources: {

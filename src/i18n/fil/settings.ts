@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const settings: Translation<typeof english> = {
   title: 'Settings',
-  appVersion: 'Gabay Halal {{version}}',
+  appVersion: 'Bersyon {{version}}',
   directory: {
     count_one: '{{count, grouped}} lugar ang naka-save',
     count_other: '{{count, grouped}} lugar ang naka-save',
@@ -40,7 +40,7 @@ export const settings: Translation<typeof english> = {
     title: 'Burahin ang lahat ng data ko',
     question: 'Burahin ang lahat ng data mo?',
     message:
-      'Aalisin sa teleponong ito ang mga paalala at alerto, naka-save na lugar, isinumite at draft, kamakailang hinanap, at ang crash log. Hindi na maipapadala ang mga nakapila pa.\n\nMananatili ang direktoryo at mga offline na mapa. Hindi na ito mababawi.',
+      'Aalisin sa teleponong ito ang mga paalala at alerto, naka-save na lugar, isinumite at draft, kamakailang hinanap, offline na mapa, at ang crash log. Hindi na maipapadala ang mga nakapila pa.\n\nMananatili ang direktoryo. Hindi na ito mababawi.',
     confirm: 'Burahin lahat',
     done: 'Nabura na ang data mo',
     failed: 'May data kang hindi nabura',
@@ -102,7 +102,7 @@ export const settings: Translation<typeof english> = {
     },
     stored: {
       title: 'Nakatago sa teleponong ito',
-      text: 'Ang iyong mga paalala, naka-save na lugar, kamakailang hinanap, isinumite, draft at settings. Walang ipinapadala kapag naghahanap ka. Lalabas lang ang crash log kung ibabahagi mo ito.',
+      text: 'Ang iyong mga paalala, naka-save na lugar, kamakailang hinanap, isinumite, draft, offline na mapa at settings. Walang ipinapadala kapag naghahanap ka. Lalabas lang ang crash log kung ibabahagi mo ito.',
     },
     server: {
       title: 'Ipinapadala sa aming server',
@@ -114,7 +114,7 @@ export const settings: Translation<typeof english> = {
     },
     deletion: {
       title: 'Pagbura ng data mo',
-      text: 'Nililinis ng “Burahin ang lahat ng data ko” sa Settings ang teleponong ito. Mananatili ang wika, mga offline na mapa at oras ng mga huli mong pagsumite, para sa limitasyon kada oras. Hindi nito mababawi ang naipadala na.',
+      text: 'Nililinis ng “Burahin ang lahat ng data ko” sa Settings ang teleponong ito. Mananatili ang direktoryo, wika at oras ng mga huli mong pagsumite, para sa limitasyon kada oras. Hindi nito mababawi ang naipadala na.',
     },
   },
   sources: {
