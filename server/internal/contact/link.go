@@ -19,7 +19,6 @@ const (
 var (
 	schemePrefix = regexp.MustCompile(`^[A-Za-z][A-Za-z0-9+-]*:`)
 	hostName     = regexp.MustCompile(`^([\pL\pN_-]+\.)+\pL[\pL\pN-]+$`)
-	facebookHost = regexp.MustCompile(`(^|\.)(facebook\.com|fb\.com|fb\.me)$`)
 	// Page names may contain dots, so only common host forms are excluded.
 	facebookPage   = regexp.MustCompile(`^@?[\w.-]{5,}(/\S*)?$`)
 	commonHostForm = regexp.MustCompile(`(?i)^(www\.|[^/]+\.(com|ph|net|org|me)(/|$))`)
@@ -80,7 +79,7 @@ func NormalizeLinks(website, facebook string) (Links, []LinkProblem) {
 }
 
 func expandFacebookPage(text string) string {
-	if facebookPage.MatchString(text) && !commonHostForm.MatchString(text) {
+	if !schemePrefix.MatchString(text) && !commonHostForm.MatchString(text) && facebookPage.MatchString(text) {
 		return "https://www.facebook.com/" + strings.TrimPrefix(text, "@")
 	}
 	return text
@@ -94,7 +93,7 @@ func parseLink(text string) (link string, isFacebook bool, err error) {
 	if err != nil || parsed.User != nil || strings.ContainsFunc(text, isInvisible) {
 		return "", false, errNotLink
 	}
-	isFacebook = facebookHost.MatchString(strings.ToLower(parsed.Hostname()))
+	isFacebook = isFacebookHost(parsed.Hostname())
 	// Facebook serves every page over https; another http site may not.
 	if parsed.Scheme != "https" && (parsed.Scheme != "http" || !isFacebook) {
 		return "", false, errNotHTTPS
@@ -104,6 +103,11 @@ func parseLink(text string) (link string, isFacebook bool, err error) {
 		return "", false, errNotLink
 	}
 	return link, isFacebook, nil
+}
+
+func isFacebookHost(host string) bool {
+	host = "." + strings.ToLower(host)
+	return strings.HasSuffix(host, ".facebook.com") || strings.HasSuffix(host, ".fb.com") || strings.HasSuffix(host, ".fb.me")
 }
 
 func isInvisible(character rune) bool {

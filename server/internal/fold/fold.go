@@ -21,6 +21,8 @@ func Key(text string) string {
 
 func foldRune(character rune) rune {
 	switch {
+	case character >= 'a' && character <= 'z':
+		return character
 	case unicode.Is(unicode.Mn, character), strings.ContainsRune("'’‘`´ʼʿ", character):
 		return -1
 	case unicode.IsLetter(character), unicode.IsDigit(character):

@@ -66,9 +66,11 @@ func (reader *rowReader) findEditedColumns() {
 	// a full description of it, so its blank cells clear nothing.
 	keepsBlankFields := reader.stored != nil && reader.getCell("id") == "" && !strings.HasPrefix(reader.stored.ID, generatedIDPrefix)
 	for _, field := range directory.Fields {
+		if !reader.sheet.Has(field.Name) {
+			continue
+		}
 		cell := reader.sheet.Get(reader.row, field.Name)
 		switch {
-		case !reader.sheet.Has(field.Name):
 		case reader.stored != nil && isSameText(cell, field.Format(reader.stored)):
 		case keepsBlankFields && table.IsBlank(cell):
 		case table.IsBlank(cell) && slices.Contains(requiredColumns, field.Name):

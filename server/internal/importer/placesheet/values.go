@@ -26,10 +26,7 @@ var badgesByKey = map[string]api.Badge{
 	"vegetarian":   api.BadgeVegetarian,
 }
 
-var (
-	decimalDegrees     = regexp.MustCompile(`^[NE+]? ?(-?\d+(?:\.\d+)?(?:[eE][+-]?\d\d?)?) ?[°º]? ?[NE]?$`)
-	sexagesimalDegrees = regexp.MustCompile(`^(\d+) ?[°º] ?([0-5]?\d) ?['′’] ?([0-5]?\d(?:\.\d+)?) ?["″”] ?[NE]?$`)
-)
+var sexagesimalDegrees = regexp.MustCompile(`^(\d+) ?[°º] ?([0-5]?\d) ?['′’] ?([0-5]?\d(?:\.\d+)?) ?["″”] ?[NE]?$`)
 
 // parseCategory returns unknown text as it is, for validation to report.
 func parseCategory(cell string) api.Category {
@@ -58,8 +55,9 @@ func parseBadges(cell string) []api.Badge {
 // minutes and seconds.
 func parseCoordinate(cell string) (float64, error) {
 	text := strings.Replace(cell, ",", ".", 1)
-	if match := decimalDegrees.FindStringSubmatch(text); match != nil {
-		return strconv.ParseFloat(match[1], 64)
+	// Trimming N and E also leaves "NaN" unparsable; validation refuses an infinity.
+	if degrees, err := strconv.ParseFloat(strings.Trim(text, "NEne°º "), 64); err == nil {
+		return degrees, nil
 	}
 	if match := sexagesimalDegrees.FindStringSubmatch(text); match != nil {
 		degrees, _ := strconv.ParseFloat(match[1], 64)

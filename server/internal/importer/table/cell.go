@@ -5,14 +5,16 @@ import (
 	"strings"
 )
 
+const maxPlaceholderLength = 4
+
 var (
-	placeholders  = []string{"-", "--", "–", "—", "n/a", "none", "null"}
+	placeholders  = []string{"", "-", "--", "–", "—", "n/a", "none", "null"}
 	formulaErrors = []string{"#N/A", "#NAME?", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!", "#ERROR!"}
 )
 
 // IsBlank reports whether cell is empty or a placeholder such as "-" or "N/A".
 func IsBlank(cell string) bool {
-	return cell == "" || slices.ContainsFunc(placeholders, func(placeholder string) bool { return strings.EqualFold(cell, placeholder) })
+	return len(cell) <= maxPlaceholderLength && slices.Contains(placeholders, strings.ToLower(cell))
 }
 
 // IsFormulaError reports whether cell is the result of a failed formula.

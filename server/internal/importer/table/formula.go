@@ -22,5 +22,6 @@ func unescapeFormula(cell string) string {
 }
 
 func startsWithTrigger(text string) bool {
-	return strings.IndexAny(strings.TrimLeft(text, "' \t\r\n"), formulaTriggers) == 0
+	text = strings.TrimLeft(text, "' \t\r\n\f")
+	return text != "" && strings.Contains(formulaTriggers, text[:1])
 }

@@ -154,9 +154,9 @@ func fillMergedCells(workbook *excelize.File, sheet string, rows []Row) error {
 			continue
 		}
 		for index := first + 1; index < len(rows) && rows[index].Number <= lastNumber; index++ {
-			cells := rows[index].cells
-			rows[index].cells = append(cells, make([]string, max(0, column-len(cells)))...)
-			rows[index].cells[column-1] = rows[first].cells[column-1]
+			row := &rows[index]
+			row.cells = append(row.cells, make([]string, max(0, column-len(row.cells)))...)
+			row.cells[column-1] = rows[first].cells[column-1]
 		}
 	}
 	return nil
