@@ -1,5 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import { randomBytes } from 'node:crypto';
+import type { PreviewSettings } from '../../dev/preview/settings';
 import { publishSampleData } from '../../dev/stack/gabay';
 import {
   createDatabaseIfMissing,
@@ -57,7 +58,7 @@ export const test = baseTest.extend<Fixtures>({
       const isApiOutage =
         new URL(message.location().url, page.url()).pathname.startsWith(
           '/api/',
-        ) && /status of 502|ERR_INTERNET_DISCONNECTED/.test(message.text());
+        ) && message.text().includes('status of 502');
       if (['error', 'warning'].includes(message.type()) && !isApiOutage) {
         errors.push(message.text());
       }
@@ -67,9 +68,29 @@ export const test = baseTest.extend<Fixtures>({
   },
 });
 
+/** Loads the app. It counts as online even on a machine without a network. */
+export async function launchApp(
+  page: Page,
+  settings: Partial<PreviewSettings> = {},
+): Promise<void> {
+  await page.goto(
+    `/?${new URLSearchParams({ network: 'online', ...settings })}`,
+  );
+}
+
+/** Switches the app's network. The preview then refuses or sends its requests. */
+export async function setNetwork(
+  page: Page,
+  network: 'online' | 'offline',
+): Promise<void> {
+  await page.evaluate(state => window.preview.settings.setState(state), {
+    network,
+  });
+}
+
 /** Starts a fresh install and waits for Browse to show the directory. */
 export async function completeOnboarding(page: Page): Promise<void> {
-  await page.goto('/');
+  await launchApp(page);
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByText(/\d+ places/)).toBeVisible();
 }
