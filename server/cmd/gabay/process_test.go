@@ -14,6 +14,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"gabayhalal/server/api"
+	"gabayhalal/server/internal/storetest"
 )
 
 const (
@@ -29,6 +30,7 @@ func TestMain(m *testing.M) {
 	if os.Getenv(runMainVariable) != "" {
 		main()
 	}
+	storetest.LimitParallelism()
 	m.Run()
 }
 

@@ -11,6 +11,11 @@ import (
 	"gabayhalal/server/internal/storetest"
 )
 
+func TestMain(m *testing.M) {
+	storetest.LimitParallelism()
+	m.Run()
+}
+
 // runner runs gabay commands in process against a database of its own.
 type runner struct {
 	t         *testing.T

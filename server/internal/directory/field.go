@@ -28,8 +28,8 @@ var Fields = []Field{
 	newTextField("address", func(place *Place) *string { return &place.Address }),
 	newTextField("city", func(place *Place) *string { return &place.City }),
 	newTextField("province", func(place *Place) *api.Province { return &place.Province }),
-	newNumberField("lat", func(place *Place) *float64 { return &place.Lat }),
-	newNumberField("lng", func(place *Place) *float64 { return &place.Lng }),
+	newCoordinateField("lat", func(place *Place) *float64 { return &place.Lat }),
+	newCoordinateField("lng", func(place *Place) *float64 { return &place.Lng }),
 	newTextField("phone", func(place *Place) *string { return &place.Phone }),
 	newTextField("website", func(place *Place) *string { return &place.Website }),
 	newTextField("facebook", func(place *Place) *string { return &place.Facebook }),
@@ -72,8 +72,12 @@ func newTextField[T ~string](name string, getPointer func(*Place) *T) Field {
 	return newScalarField(name, getPointer, func(value T) string { return string(value) })
 }
 
-func newNumberField(name string, getPointer func(*Place) *float64) Field {
+func newCoordinateField(name string, getPointer func(*Place) *float64) Field {
 	return newScalarField(name, getPointer, func(value float64) string {
+		// No position in the Philippines has a coordinate of 0, so it means no value.
+		if value == 0 {
+			return ""
+		}
 		return strconv.FormatFloat(value, 'f', -1, 64)
 	})
 }

@@ -16,6 +16,11 @@ import (
 	"gabayhalal/server/internal/storetest"
 )
 
+func TestMain(m *testing.M) {
+	storetest.LimitParallelism()
+	m.Run()
+}
+
 // testServer handles requests in process, with a database of its own and a stopped clock.
 type testServer struct {
 	*Server

@@ -14,6 +14,11 @@ import (
 	"gabayhalal/server/internal/storetest"
 )
 
+func TestMain(m *testing.M) {
+	storetest.LimitParallelism()
+	m.Run()
+}
+
 func TestSavePlacesRoundTripsEveryField(t *testing.T) {
 	t.Parallel()
 	database := storetest.NewDatabase(t)

@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"flag"
 	"net/url"
 	"os"
 	"strings"
@@ -23,6 +24,14 @@ const defaultServerURL = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=di
 type Database struct {
 	*store.Store
 	URL string
+}
+
+// LimitParallelism keeps a machine with many cores within PostgreSQL's default
+// max_connections. Call it in TestMain; the -parallel flag still overrides it.
+func LimitParallelism() {
+	if err := flag.Set("test.parallel", "4"); err != nil {
+		panic(err)
+	}
 }
 
 // CreateDatabase creates an empty database on the server at TEST_DATABASE_URL.
