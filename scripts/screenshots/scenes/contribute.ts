@@ -10,33 +10,56 @@ function pressButton({ page }: SceneContext, name: string): Promise<void> {
 }
 
 function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate(element => element.scrollIntoView({ block: 'start' }));
+  return locator.evaluate(element =>
+    element.scrollIntoView({ block: 'start' }),
+  );
 }
 
 function showSection({ page }: SceneContext, name: string): Promise<void> {
   return scrollToTop(page.getByRole('heading', { name }).locator('../..'));
 }
 
-async function startPlace(context: SceneContext, category: string, name: string, province = 'Lanao del Sur') {
+async function startPlace(
+  context: SceneContext,
+  category: string,
+  name: string,
+  province = 'Lanao del Sur',
+) {
   const { t, navigate } = context;
   await navigate('SubmissionForm');
-  await getInput(context, t('contribute.fields.category')).selectOption(category);
+  await getInput(context, t('contribute.fields.category')).selectOption(
+    category,
+  );
   await getInput(context, t('contribute.fields.name')).fill(name);
-  await getInput(context, t('contribute.fields.province')).selectOption(province);
+  await getInput(context, t('contribute.fields.province')).selectOption(
+    province,
+  );
 }
 
-async function submitPlace(context: SceneContext, category: string, name: string) {
+async function submitPlace(
+  context: SceneContext,
+  category: string,
+  name: string,
+) {
   const { page, t } = context;
   await startPlace(context, category, name);
   await page.getByRole('checkbox', { name: t('contribute.consent') }).click();
   await pressButton(context, t('contribute.submit'));
 }
 
-async function submitAndWait(context: SceneContext, category: string, name: string) {
+async function submitAndWait(
+  context: SceneContext,
+  category: string,
+  name: string,
+) {
   const { page, t } = context;
   await submitPlace(context, category, name);
-  await page.getByRole('heading', { name: t('contribute.titles.history') }).waitFor();
-  await page.evaluate(() => window.preview.services.submissions.sendDueSubmissions());
+  await page
+    .getByRole('heading', { name: t('contribute.titles.history') })
+    .waitFor();
+  await page.evaluate(() =>
+    window.preview.services.submissions.sendDueSubmissions(),
+  );
 }
 
 function setApiMode({ page }: SceneContext, apiMode: 'refusing' | 'failing') {
@@ -52,13 +75,16 @@ export const scenes: Scene[] = [
     async prepare(context) {
       const { page, t } = context;
       await startPlace(context, 'food', '');
-      await page.getByRole('checkbox', { name: t('common.badges.all_halal') }).click();
+      await page
+        .getByRole('checkbox', { name: t('common.badges.all_halal') })
+        .click();
       await pressButton(context, t('contribute.submit'));
     },
   },
   {
     name: 'form-similar',
-    prepare: context => startPlace(context, 'food', 'Ranao Palappa', 'Metro Manila'),
+    prepare: context =>
+      startPlace(context, 'food', 'Ranao Palappa', 'Metro Manila'),
   },
   {
     name: 'form-location',
@@ -72,7 +98,9 @@ export const scenes: Scene[] = [
     async prepare(context) {
       const { t } = context;
       await context.navigate('SubmissionForm', { placeId: 'ranao' });
-      await getInput(context, t('contribute.fields.phone')).fill('0917 555 010');
+      await getInput(context, t('contribute.fields.phone')).fill(
+        '0917 555 010',
+      );
       await showSection(context, t('contribute.sections.contact'));
     },
   },
@@ -92,7 +120,8 @@ export const scenes: Scene[] = [
   },
   {
     name: 'form-iqamah',
-    prepare: ({ navigate }) => navigate('SubmissionForm', { placeId: 'salam', section: 'iqamah' }),
+    prepare: ({ navigate }) =>
+      navigate('SubmissionForm', { placeId: 'salam', section: 'iqamah' }),
   },
   {
     name: 'form-iqamah-error',
@@ -108,18 +137,28 @@ export const scenes: Scene[] = [
     name: 'form-choose-place',
     async prepare({ page, t, navigate }) {
       await navigate('SubmissionForm');
-      await page.getByRole('radio', { name: t('contribute.kinds.correction') }).click();
+      await page
+        .getByRole('radio', { name: t('contribute.kinds.correction') })
+        .click();
     },
   },
   {
+    name: 'form-no-directory',
+    settings: { api: 'offline' },
+    prepare: ({ navigate }) => navigate('SubmissionForm', { placeId: 'ranao' }),
+  },
+  {
     name: 'form-correction',
-    prepare: ({ navigate }) => navigate('SubmissionForm', { placeId: 'long-name' }),
+    prepare: ({ navigate }) =>
+      navigate('SubmissionForm', { placeId: 'long-name' }),
   },
   {
     name: 'form-report',
     async prepare({ page, t, navigate }) {
       await navigate('SubmissionForm', { placeId: 'satti' });
-      await page.getByRole('radio', { name: t('contribute.reports.closed') }).click();
+      await page
+        .getByRole('radio', { name: t('contribute.reports.closed') })
+        .click();
     },
   },
   {
@@ -132,7 +171,8 @@ export const scenes: Scene[] = [
   },
   {
     name: 'form-missing-place',
-    prepare: ({ navigate }) => navigate('SubmissionForm', { placeId: 'removed' }),
+    prepare: ({ navigate }) =>
+      navigate('SubmissionForm', { placeId: 'removed' }),
   },
   {
     name: 'form-edit-refused',
@@ -151,7 +191,10 @@ export const scenes: Scene[] = [
       await submitPlace(context, 'food', 'Pastil sa Kanto 6');
     },
   },
-  { name: 'submissions-empty', prepare: ({ navigate }) => navigate('MySubmissions') },
+  {
+    name: 'submissions-empty',
+    prepare: ({ navigate }) => navigate('MySubmissions'),
+  },
   {
     name: 'submissions-retrying',
     async prepare(context) {
@@ -159,8 +202,12 @@ export const scenes: Scene[] = [
       await context.navigate('MySubmissions');
       await setApiMode(context, 'failing');
       await context.navigate('SubmissionForm', { placeId: 'long-name' });
-      await context.page.getByRole('radio', { name: context.t('contribute.reports.closed') }).click();
-      await context.page.getByRole('checkbox', { name: context.t('contribute.consent') }).click();
+      await context.page
+        .getByRole('radio', { name: context.t('contribute.reports.closed') })
+        .click();
+      await context.page
+        .getByRole('checkbox', { name: context.t('contribute.consent') })
+        .click();
       await pressButton(context, context.t('contribute.submit'));
     },
   },
@@ -170,7 +217,9 @@ export const scenes: Scene[] = [
       await submitAndWait(context, 'business', 'Kambal Grocery');
       await setApiMode(context, 'refusing');
       await submitAndWait(context, 'mosque', 'Masjid Al-Huda');
-      await context.page.context().setOffline(true);
+      await context.page.evaluate(() =>
+        window.preview.fakes.network.setOnline(false),
+      );
       await submitAndWait(context, 'food', 'Pastil sa Kanto');
     },
   },

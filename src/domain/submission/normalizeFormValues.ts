@@ -44,7 +44,12 @@ export function normalizeFormValues(
   values: FormValues,
   prefilledValues: FormValues,
 ): FormValues {
-  const normalized = { ...values, phone: normalizePhoneList(values.phone) };
+  const normalized = {
+    ...values,
+    phone: normalizePhoneList(values.phone),
+    // A listed place cannot lose its position.
+    pin: values.pin ?? prefilledValues.pin,
+  };
   for (const field of Object.keys(TEXT_CLEANERS) as Array<
     keyof typeof TEXT_CLEANERS
   >) {

@@ -83,7 +83,7 @@ export function FormSections({
             </View>
           )}
           <ClaimsSection listedValues={listedValues} />
-          <LocationSection listedValues={listedValues} />
+          <LocationSection isCorrection={listedValues !== undefined} />
           <ContactSection />
         </>
       )}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PlaceRow } from '../../components/PlaceRow';
@@ -8,8 +9,10 @@ import { SearchField } from '../../components/SearchField';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useDirectoryQuery } from '../../hooks/useDirectoryQuery';
+import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../styles/tokens';
 import { LoadFailure } from './LoadFailure';
+import { MissingDirectory } from './MissingDirectory';
 
 const RESULT_RANGE = { offset: 0, limit: 20 };
 
@@ -21,6 +24,10 @@ interface Props {
 /** Asks which listed place a correction is about. */
 export function PlaceChooser({ onSelectPlace, onAddPlace }: Props) {
   const { t } = useTranslation();
+  const directoryStatus = useStore(
+    useServices().directory.store,
+    state => state.status,
+  );
   const [text, setText] = useState('');
   const {
     data: page,
@@ -32,6 +39,9 @@ export function PlaceChooser({ onSelectPlace, onAddPlace }: Props) {
     repository => repository.findPlaces({ text }, RESULT_RANGE),
     { keepsPreviousData: true },
   );
+  if (directoryStatus === 'empty') {
+    return <MissingDirectory onAddPlace={onAddPlace} />;
+  }
   return (
     <>
       <View style={styles.texts}>

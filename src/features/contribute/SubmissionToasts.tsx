@@ -5,6 +5,11 @@ import { showToast } from '../../components/Toast';
 import type { Submission } from '../../domain/submission/queue';
 import { useServices } from '../../hooks/useServices';
 
+/** Automatic retries stay silent until they succeed or end. */
+function isWorthReporting({ status, attemptCount }: Submission): boolean {
+  return status === 'queued' ? attemptCount <= 1 : status !== 'sending';
+}
+
 function showAttemptToast(t: TFunction, item: Submission): void {
   if (item.status === 'sent') {
     showToast(t('contribute.toasts.sent'));
@@ -12,8 +17,6 @@ function showAttemptToast(t: TFunction, item: Submission): void {
     showToast(t('contribute.toasts.failed', { name: item.name }), {
       icon: 'alert-circle',
     });
-  } else if (item.attemptCount > 1) {
-    // Automatic retries stay silent until they succeed or end.
   } else if (item.lastFailure?.reason === 'serverError') {
     showToast(t('contribute.toasts.delayed'), { icon: 'clock' });
   } else {
@@ -32,7 +35,7 @@ export function SubmissionToasts() {
           ({ status }) => status === 'sending',
         )?.id;
         const item = items.find(({ id }) => id === attemptedId);
-        if (item && item.status !== 'sending') {
+        if (item && isWorthReporting(item)) {
           showAttemptToast(t, item);
         }
       }),

@@ -51,9 +51,11 @@ export const contribute = {
     reportNote: 'How do you know, and since when?',
   },
   hints: {
+    pin: 'A pin helps editors list the place sooner.',
+    keptPin: 'The listed position stays unless you place a pin.',
     source: 'You added a claim. Check that this source states it too.',
     phone: 'We don’t recognise this number. Please check it.',
-    email: 'Only if an editor may write to you. It is never published.',
+    email: 'For an editor’s questions. Never published.',
     freeTextHours: 'Shown as written, without “Open now”.',
   },
   consent:
@@ -96,6 +98,8 @@ export const contribute = {
     invalidTime: 'Enter a time such as {{example}}',
   },
   chooser: {
+    needsDirectory:
+      'A correction starts from a listing. You can add a new place now.',
     title: 'Which place?',
     search: 'Search by name or city',
     prompt: 'Find the listing that needs a correction.',

@@ -54,10 +54,12 @@ export const contribute: Translation<typeof english> = {
     reportNote: 'Paano mo nalaman, at kailan pa?',
   },
   hints: {
+    pin: 'Mas mabilis mailista ang lugar kapag may pin.',
+    keptPin: 'Mananatili ang nakalistang puwesto kung walang bagong pin.',
     source:
       'May idinagdag kang pahayag. Tiyaking nakasaad din ito sa pinagmulang ito.',
     phone: 'Hindi namin makilala ang numerong ito. Pakisuri.',
-    email: 'Kung puwede kang sulatan ng editor. Hindi ito ilalathala.',
+    email: 'Para sa tanong ng editor. Hindi ilalathala.',
     freeTextHours:
       'Ipapakita gaya ng pagkakasulat, nang walang “Bukas ngayon”.',
   },
@@ -102,6 +104,8 @@ export const contribute: Translation<typeof english> = {
     invalidTime: 'Maglagay ng oras gaya ng {{example}}',
   },
   chooser: {
+    needsDirectory:
+      'Kailangan ng direktoryo para magwasto. Puwede ka nang magdagdag ng bagong lugar.',
     title: 'Aling lugar?',
     search: 'Pangalan o lungsod',
     prompt: 'Hanapin ang lugar na kailangang itama.',

@@ -72,6 +72,14 @@ describe('a correction', () => {
     ).toBeUndefined();
   });
 
+  it('keeps the listed position when the pin is removed', () => {
+    const prefill = prefillFrom(buildPlace({ lat: 8, lng: 124 }));
+
+    expect(
+      buildCorrection(prefill, { pin: null, city: 'Marawi' }).payload,
+    ).toMatchObject({ lat: 8, lng: 124 });
+  });
+
   it('clears the subcategory only with a new category', () => {
     const prefill = prefillFrom(buildPlace());
 

@@ -10,6 +10,9 @@ import {
 import type { FormValues } from '../../../domain/submission/draft';
 import type { FormErrorCode } from '../../../domain/submission/formSchema';
 
+/** Fields whose error a change of another field can resolve. */
+const DEPENDENT_FIELDS: Array<keyof FormValues> = ['sourceLabel', 'note'];
+
 /** Scrolls the form so that the given view is near its top. */
 export const ScrollToViewContext = createContext<(view: View | null) => void>(
   () => {},
@@ -25,7 +28,10 @@ export function useFormField<Name extends FieldPath<FormValues>>(
 ) {
   const { t } = useTranslation();
   const scrollToView = use(ScrollToViewContext);
-  const { field, fieldState } = useController<FormValues, Name>({ name });
+  const { field, fieldState } = useController<FormValues, Name>({
+    name,
+    rules: { deps: DEPENDENT_FIELDS },
+  });
   const containerRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const errorCode = fieldState.error?.message as FormErrorCode | undefined;

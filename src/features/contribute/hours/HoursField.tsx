@@ -26,7 +26,7 @@ function describeHours(t: TFunction, hoursText: string): string | undefined {
 
 export function HoursField() {
   const { t } = useTranslation();
-  const { setValue } = useFormContext<FormValues>();
+  const { setValue, clearErrors } = useFormContext<FormValues>();
   const hoursText = useWatch<FormValues, 'hoursText'>({ name: 'hoursText' });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -49,7 +49,9 @@ export function HoursField() {
         isVisible={isSheetVisible}
         initialHoursText={hoursText}
         onApply={text => {
-          setValue('hoursText', text, { shouldValidate: true });
+          setValue('hoursText', text);
+          // The next press of Submit validates them again.
+          clearErrors(['hoursText', 'note']);
           setIsSheetVisible(false);
         }}
         onClose={() => setIsSheetVisible(false)}

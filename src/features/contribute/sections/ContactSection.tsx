@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FormValues } from '../../../domain/submission/draft';
@@ -12,9 +13,22 @@ const LINK_INPUT_PROPS = {
   autoCorrect: false,
 } as const;
 
+const TYPING_PAUSE_MS = 900;
+
+/** Waits for a pause, since a valid number is unassigned before its last digit. */
+function useIsPhoneDoubtful(): boolean {
+  const phone = useWatch<FormValues, 'phone'>({ name: 'phone' });
+  const [settledPhone, setSettledPhone] = useState(phone);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledPhone(phone), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [phone]);
+  return phone === settledPhone && hasUnassignedPhoneNumber(phone);
+}
+
 export function ContactSection() {
   const { t } = useTranslation();
-  const phone = useWatch<FormValues, 'phone'>({ name: 'phone' });
+  const isPhoneDoubtful = useIsPhoneDoubtful();
   return (
     <FormSection title={t('contribute.sections.contact')} isOptional>
       <TextField
@@ -23,11 +37,7 @@ export function ContactSection() {
         label={t('contribute.fields.phone')}
         placeholder="0917 555 0100"
         inputMode="tel"
-        warning={
-          hasUnassignedPhoneNumber(phone)
-            ? t('contribute.hints.phone')
-            : undefined
-        }
+        warning={isPhoneDoubtful ? t('contribute.hints.phone') : undefined}
       />
       <TextField
         name="website"

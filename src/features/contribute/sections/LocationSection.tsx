@@ -8,10 +8,10 @@ import { useFormField } from '../fields/useFormField';
 import { FormSection } from './FormSection';
 
 interface Props {
-  listedValues?: FormValues;
+  isCorrection: boolean;
 }
 
-export function LocationSection({ listedValues }: Props) {
+export function LocationSection({ isCorrection }: Props) {
   const { t } = useTranslation();
   const { field: pin, error, containerRef } = useFormField('pin');
   const [category, province, city] = useWatch<
@@ -37,13 +37,15 @@ export function LocationSection({ listedValues }: Props) {
         ref={containerRef}
         label={t('contribute.fields.pin')}
         error={error}
+        hint={
+          pin.value
+            ? undefined
+            : t(`contribute.hints.${isCorrection ? 'keptPin' : 'pin'}`)
+        }
       >
         <PinPicker
           value={pin.value ?? undefined}
-          // A listed place always has a position, so removing the pin restores it.
-          onChange={coordinates =>
-            pin.onChange(coordinates ?? listedValues?.pin ?? null)
-          }
+          onChange={coordinates => pin.onChange(coordinates ?? null)}
           category={category || undefined}
           province={province || undefined}
           city={city}

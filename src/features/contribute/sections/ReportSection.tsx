@@ -24,6 +24,9 @@ interface Props {
 export function ReportSection({ listedValues, onChangePlace }: Props) {
   const { t } = useTranslation();
   const { field } = useFormField('reportType');
+  const reportTypes = REPORT_TYPES.filter(
+    type => type !== 'not_halal' || listedValues.category !== 'mosque',
+  );
   return (
     <Card style={styles.card}>
       <PlaceSummary
@@ -46,7 +49,7 @@ export function ReportSection({ listedValues, onChangePlace }: Props) {
         {t('contribute.sections.report')}
       </Text>
       <ChipRow role="radiogroup">
-        {(['', ...REPORT_TYPES] as const).map(reportType => (
+        {(['', ...reportTypes] as const).map(reportType => (
           <Chip
             key={reportType}
             role="radio"
