@@ -19,7 +19,8 @@ export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
   const { t } = useTranslation();
   const { shareText } = useExternalActions();
   const { directory } = useServices();
-  const hasDirectory = useStore(directory.store, ({ meta }) => meta !== null);
+  const { status, isUpdating } = useStore(directory.store);
+  const hasDirectory = status === 'ready';
   const { placeId } = route.params;
   const {
     data: place,
@@ -52,7 +53,7 @@ export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
       </Screen>
     );
   }
-  if (isPending || isPlaceholderData) {
+  if (isPending || isPlaceholderData || (isUpdating && !hasDirectory)) {
     return (
       <Screen footer={<HalalFooter />}>
         <DetailSkeleton />

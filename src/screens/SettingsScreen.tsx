@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/Button';
 import { ListCard } from '../components/ListCard';
 import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
@@ -10,12 +12,12 @@ import { DirectoryCard } from '../features/settings/DirectoryCard';
 import { LanguageRow } from '../features/settings/LanguageRow';
 import { SubmissionsRow } from '../features/settings/SubmissionsRow';
 import { useServices } from '../hooks/useServices';
+import { spacing } from '../styles/tokens';
 
 const PAGES = [
   { route: 'Disclaimer', icon: 'info', textKey: 'disclaimer' },
   { route: 'Privacy', icon: 'lock', textKey: 'privacy' },
   { route: 'DataSources', icon: 'book-open', textKey: 'sources' },
-  { route: 'CrashLog', icon: 'file-text', textKey: 'crashLog' },
 ] as const;
 
 export function SettingsScreen() {
@@ -24,19 +26,7 @@ export function SettingsScreen() {
   const { deviceInfo } = useServices();
   const provinceCount = useOfflineProvinceCount();
   return (
-    <Screen
-      isTab
-      title={t('settings.title')}
-      headerActions={
-        <Text
-          variant="caption"
-          color="secondaryText"
-          maxFontSizeMultiplier={1.3}
-        >
-          {t('settings.appVersion', { version: deviceInfo.appVersion })}
-        </Text>
-      }
-    >
+    <Screen isTab title={t('settings.title')}>
       <DirectoryCard />
       <ListCard>
         <SubmissionsRow />
@@ -63,6 +53,27 @@ export function SettingsScreen() {
         ))}
       </ListCard>
       <DeleteDataCard />
+      <View style={styles.about}>
+        <Text variant="caption" color="secondaryText">
+          {t('settings.appVersion', { version: deviceInfo.appVersion })}
+        </Text>
+        <Button
+          variant="link"
+          label={t('settings.crashLog.title')}
+          onPress={() => navigation.navigate('CrashLog')}
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  about: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+});

@@ -20,7 +20,7 @@ it('shows the directory version and date, and the app version', async () => {
   expect(
     screen.getByText('Directory version 14 · 8 Jan 2027'),
   ).toBeOnTheScreen();
-  expect(screen.getByText('App version 1.0.0')).toBeOnTheScreen();
+  expect(screen.getByText('Gabay Halal 1.0.0')).toBeOnTheScreen();
 });
 
 describe('Check for update', () => {

@@ -94,6 +94,7 @@ export const scenes: Scene[] = [
       await turnOnNearMe(context);
       await savePlaces(context);
       await context.navigate('Tabs', { screen: 'Saved' });
+      await context.page.getByText(context.t('detail.removed.title')).waitFor();
     },
   },
 ];

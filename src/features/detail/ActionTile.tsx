@@ -31,12 +31,14 @@ export function ActionTile({ icon, label, onPress, isPrimary }: Props) {
 const useStyles = createThemedStyles(colors => ({
   tile: {
     flexGrow: 1,
-    minWidth: sizes.categoryTile,
+    // Four tiles share a row, and wrap when large text makes them wider.
+    minWidth: '21%',
     minHeight: sizes.categoryTile,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: 2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,

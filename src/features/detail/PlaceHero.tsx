@@ -13,6 +13,7 @@ import { radii, spacing } from '../../styles/tokens';
 import { formatSubcategory } from './placeLabels';
 
 const LONG_NAME_LENGTH = 48;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface Props {
   place: Place;
@@ -26,7 +27,7 @@ export function PlaceHero({ place }: Props) {
   const captionParts = [
     formatSubcategory(t, place),
     formatLocality(place),
-    distanceText,
+    distanceText?.replace(' ', NO_BREAK_SPACE),
   ];
   return (
     <View style={[styles.hero, { backgroundColor: colors[tint] }]}>

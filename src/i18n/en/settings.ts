@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Settings',
-  appVersion: 'App version {{version}}',
+  appVersion: 'Gabay Halal {{version}}',
   directory: {
     count_one: '{{count, grouped}} place saved',
     count_other: '{{count, grouped}} places saved',

@@ -2,7 +2,7 @@ import type { detail as english } from '../en/detail';
 import type { Translation } from '../Translation';
 
 export const detail: Translation<typeof english> = {
-  footer: 'Kumpirmahin sa establisimyento kung halal ito.',
+  footer: 'Kumpirmahin sa establisimyento kung halal.',
   suggestCorrection: 'Magmungkahi ng pagwawasto',
   share: 'Ibahagi',
   shareFailed: 'Hindi maibahagi. Subukan ulit.',

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const settings: Translation<typeof english> = {
   title: 'Settings',
-  appVersion: 'Bersyon {{version}}',
+  appVersion: 'Gabay Halal {{version}}',
   directory: {
     count_one: '{{count, grouped}} lugar ang naka-save',
     count_other: '{{count, grouped}} lugar ang naka-save',
