@@ -26,7 +26,7 @@ type submissionRow struct {
 
 // InsertSubmission commits sent, unless a submission with its id exists.
 func (store *Store) InsertSubmission(ctx context.Context, sent *api.Submission) error {
-	// GORM's Create costs as much CPU time as the rest of the request. pgx encodes the JSON columns.
+	// GORM's Create would add about a quarter to the request's CPU time. pgx encodes the JSON columns.
 	_, err := store.db.ConnPool.ExecContext(ctx, `
 		INSERT INTO submissions
 			(id, kind, place_id, directory_version, payload, iqamah_times, report_type, note, email, created_at)
