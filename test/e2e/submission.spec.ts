@@ -43,9 +43,11 @@ test('a place submitted offline reaches the directory after review', async ({
   await completeOnboarding(page);
   await setNetwork(page, 'offline');
   await getButton(page, 'Add').click();
-  await getField(page, 'Category').selectOption('food');
+  await page.getByRole('combobox', { name: 'Category' }).selectOption('food');
   await getField(page, 'Name').fill('Dodol ni Babu Norhata');
-  await getField(page, 'Province').selectOption('Lanao del Sur');
+  await page
+    .getByRole('combobox', { name: 'Province' })
+    .selectOption('Lanao del Sur');
   await page.getByRole('checkbox', { name: 'All halal' }).click();
   await getField(page, 'Where does it say so?').fill('Sign at the counter');
   await getField(page, 'Phone').fill('0917 555 0100');
@@ -91,7 +93,7 @@ test('a corrected iqamah time reaches the mosque’s timetable', async ({
 test('Submit scrolls to the first error and focuses it', async ({ page }) => {
   await completeOnboarding(page);
   await getButton(page, 'Add').click();
-  await getField(page, 'Category').selectOption('food');
+  await page.getByRole('combobox', { name: 'Category' }).selectOption('food');
 
   await consentAndSubmit(page);
 

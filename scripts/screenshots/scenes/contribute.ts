@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 import type { Scene, SceneContext } from '../Scene';
 
 function getInput({ page }: SceneContext, label: string): Locator {
-  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+  return page.getByRole('textbox', { name: label, exact: true });
 }
 
 function pressButton({ page }: SceneContext, name: string): Promise<void> {
@@ -25,15 +25,15 @@ async function startPlace(
   name: string,
   province = 'Lanao del Sur',
 ) {
-  const { t, navigate } = context;
+  const { page, t, navigate } = context;
   await navigate('SubmissionForm');
-  await getInput(context, t('contribute.fields.category')).selectOption(
-    category,
-  );
+  await page
+    .getByRole('combobox', { name: t('contribute.fields.category') })
+    .selectOption(category);
   await getInput(context, t('contribute.fields.name')).fill(name);
-  await getInput(context, t('contribute.fields.province')).selectOption(
-    province,
-  );
+  await page
+    .getByRole('combobox', { name: t('contribute.fields.province') })
+    .selectOption(province);
 }
 
 async function submitPlace(
@@ -218,7 +218,7 @@ export const scenes: Scene[] = [
       await setApiMode(context, 'refusing');
       await submitAndWait(context, 'mosque', 'Masjid Al-Huda');
       await context.page.evaluate(() =>
-        window.preview.fakes.network.setOnline(false),
+        window.preview.settings.setState({ network: 'offline' }),
       );
       await submitAndWait(context, 'food', 'Pastil sa Kanto');
     },
