@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 import { fitPositions } from '../../../src/domain/map/camera';
 import type { Town } from '../../../src/domain/map/MapPoint';
-import type { Viewport } from '../../../src/domain/map/projection';
 import {
-  createClusterIndex,
-  findMarkers,
-} from '../../../src/features/map/offline/clusterIndex';
+  getVisibleBounds,
+  isWithinBounds,
+  type Viewport,
+} from '../../../src/domain/map/projection';
+import { createClusterIndex } from '../../../src/features/map/offline/clusterIndex';
 import { layOutLabels } from '../../../src/features/map/offline/labels';
+import { findMarkers } from '../../../src/features/map/offline/markers';
 import { buildPlace } from '../../factories/directory';
 import { anyPosition, PROPERTY_OPTIONS, SIZE } from './arbitraries';
 
@@ -64,7 +66,51 @@ describe('findMarkers', () => {
   });
 });
 
+describe('a set of 3,000 points', () => {
+  // Two points at each spot of a grid with a spacing of about 2 km.
+  const points = Array.from({ length: 3000 }, (_item, index) =>
+    buildPlace({
+      lat: 7.5 + Math.floor(index / 100) * 0.02,
+      lng: 124 + (index % 50) * 0.02,
+    }),
+  );
+  const clusterIndex = createClusterIndex(points);
+  const getStreetViewport = (lat: number, lng: number) => ({
+    camera: { center: { lat, lng }, zoom: 13 },
+    size: SIZE,
+  });
+
+  it('shows the points of each area that the camera visits', () => {
+    for (const viewport of [
+      getStreetViewport(7.5, 124),
+      getStreetViewport(8, 124.9),
+    ]) {
+      const bounds = getVisibleBounds(viewport);
+      const shownIds = findMarkers(clusterIndex, viewport).flatMap(marker =>
+        marker.kind === 'pin' ? marker.point.id : marker.getPointIds(),
+      );
+      const expectedIds = points
+        .filter(point => isWithinBounds(point, bounds))
+        .map(({ id }) => id);
+      expect(expectedIds).not.toEqual([]);
+      expect(shownIds.sort()).toEqual(expectedIds.sort());
+    }
+  });
+
+  it('does not cluster again for a pan within an area', () => {
+    const { tree } = clusterIndex.getTree(getStreetViewport(7.8, 124.5));
+    expect(clusterIndex.getTree(getStreetViewport(7.85, 124.55)).tree).toBe(
+      tree,
+    );
+  });
+});
+
 describe('layOutLabels', () => {
+  it('puts no other town’s name next to a pin', () => {
+    const towns = [{ ...MARAWI, name: 'Saguiaran' }];
+    expect(getLabelTexts(getViewport(8), towns)).toEqual([]);
+  });
+
   it('never overlaps two labels', () => {
     fc.assert(
       fc.property(anyPositions, positions => {

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { getExpansionCamera } from '../../../domain/map/clustering';
 import type { MapViewProps } from '../../../ports/MapView';
-import { createClusterIndex, findMarkers, type Marker } from './clusterIndex';
+import { createClusterIndex } from './clusterIndex';
 import { CoastlineLayer } from './CoastlineLayer';
 import { LabelLayer } from './LabelLayer';
 import { addOverscan, getLayerTransform, OVERSCAN } from './layerTransform';
 import { MapFooter } from './MapFooter';
 import { MarkerLayer } from './MarkerLayer';
+import { findMarkers, type Marker } from './markers';
 import { useLabels } from './useLabels';
 import { useLiveCamera } from './useLiveCamera';
 import { useMapGestures } from './useMapGestures';
@@ -60,17 +61,17 @@ export function InteractiveMap({
         onSelect([marker.point.id]);
         return;
       }
-      const { center, clusterId, pointCount } = marker;
-      const expansionZoom = index.getClusterExpansionZoom(clusterId);
-      const expansionCamera = getExpansionCamera(center, expansionZoom);
+      const expansionCamera = getExpansionCamera(
+        marker.center,
+        marker.getExpansionZoom(),
+      );
       if (expansionCamera) {
         onCameraChange(expansionCamera);
       } else {
-        const leaves = index.getLeaves(clusterId, pointCount);
-        onSelect(leaves.map(leaf => leaf.properties.id));
+        onSelect(marker.getPointIds());
       }
     },
-    [index, onCameraChange, onSelect],
+    [onCameraChange, onSelect],
   );
 
   const transform = [{ translateX }, { translateY }, { scale }];

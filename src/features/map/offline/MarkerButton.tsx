@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../../styles/theme';
 import { radii, shadows, sizes } from '../../../styles/tokens';
 import { MapPin } from '../MapPin';
 import { CLUSTER_SIZE, SELECTED_PIN_SIZE } from '../markerSizes';
-import type { Marker } from './clusterIndex';
+import type { Marker } from './markers';
 
 interface Props {
   marker: Marker;

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Anchor } from './Anchor';
-import type { Marker } from './clusterIndex';
+import type { Marker } from './markers';
 import { MarkerButton } from './MarkerButton';
 
 interface Props {

@@ -4,7 +4,7 @@ import type { MapViewProps } from '../../../ports/MapView';
 import { MapPin } from '../MapPin';
 import { SELECTED_PIN_SIZE } from '../markerSizes';
 import { Anchor } from './Anchor';
-import { createPin } from './clusterIndex';
+import { createPin } from './markers';
 import { zoomOutToCoast } from './coastline';
 import { CoastlineLayer } from './CoastlineLayer';
 import { LabelLayer } from './LabelLayer';

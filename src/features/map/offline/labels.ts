@@ -8,7 +8,7 @@ import {
   type Viewport,
 } from '../../../domain/map/projection';
 import { CLUSTER_SIZE, PIN_SIZE, SELECTED_PIN_SIZE } from '../markerSizes';
-import type { Marker } from './clusterIndex';
+import type { Marker } from './markers';
 
 /** A generous mean for the 12-point label font, since text is not measured. */
 const CHARACTER_WIDTH = 7;

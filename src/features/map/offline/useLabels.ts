@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Viewport } from '../../../domain/map/projection';
 import { useDirectoryQuery } from '../../../hooks/useDirectoryQuery';
-import type { Marker } from './clusterIndex';
+import type { Marker } from './markers';
 import { layOutLabels, type Label } from './labels';
 
 export function useLabels(

@@ -1,0 +1,96 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  getVisibleBounds,
+  isWithinBounds,
+} from '../../../src/domain/map/projection';
+import { buildSnapshot } from '../../factories/directory';
+import { MAP_SIZE } from '../../helpers/map';
+import { pressButton } from '../../helpers/pressButton';
+import { advanceTimers } from '../../helpers/renderApp';
+import { CEBU_INN, MARAWI_MOSQUE, openMap, QUIAPO_KITCHEN } from './openMap';
+
+async function chooseCategory(name: string) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await advanceTimers();
+}
+
+it('shows only the pins that match the filters', async () => {
+  await openMap();
+
+  await chooseCategory('Mosques');
+
+  expect(
+    screen.getByRole('button', { name: MARAWI_MOSQUE.name }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: CEBU_INN.name })).toBeNull();
+});
+
+it('fits the camera to the filtered places, also after the user moved it', async () => {
+  const { device } = await openMap();
+  await pressButton('Zoom in');
+
+  await chooseCategory('Stay');
+
+  const bounds = getVisibleBounds({
+    camera: device.map.props!.camera,
+    size: MAP_SIZE,
+  });
+  expect(isWithinBounds(CEBU_INN, bounds)).toBe(true);
+  expect(isWithinBounds(MARAWI_MOSQUE, bounds)).toBe(false);
+});
+
+it('opens Detail from the mini card of a pin', async () => {
+  const { navigationRef } = await openMap();
+  await pressButton(QUIAPO_KITCHEN.name);
+
+  fireEvent.press(screen.getByTestId('place-row'));
+  await advanceTimers();
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'PlaceDetail',
+    params: { placeId: QUIAPO_KITCHEN.id },
+  });
+});
+
+it('closes the mini card on a press on the background', async () => {
+  const { device } = await openMap();
+  await pressButton(QUIAPO_KITCHEN.name);
+
+  act(() => device.map.props?.onSelect([]));
+
+  expect(screen.queryByTestId('place-row')).toBeNull();
+});
+
+it('closes the mini card when the filters change', async () => {
+  await openMap();
+  await pressButton(QUIAPO_KITCHEN.name);
+
+  await chooseCategory('Food');
+
+  expect(screen.queryByTestId('place-row')).toBeNull();
+});
+
+it('does not move the camera for Near me', async () => {
+  const { device } = await openMap();
+  device.positionProvider.setPosition({ lat: 14.6, lng: 120.98 });
+  const earlierMoves = [...device.map.cameraMoves];
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Near me' }));
+  await advanceTimers();
+
+  expect(screen.getByRole('switch', { name: 'Near me' })).toBeChecked();
+  expect(device.map.cameraMoves).toEqual(earlierMoves);
+});
+
+it('keeps the user’s camera when the directory updates', async () => {
+  const { device, services } = await openMap();
+  await pressButton('Zoom in');
+  const earlierMoves = [...device.map.cameraMoves];
+
+  device.server.snapshot = buildSnapshot([CEBU_INN], { version: 2 });
+  services.directory.checkForUpdate({ force: true });
+  await advanceTimers();
+
+  expect(device.map.props?.points).toHaveLength(1);
+  expect(device.map.cameraMoves).toEqual(earlierMoves);
+});

@@ -1,0 +1,89 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getDistanceMeters } from '../../../src/domain/distance';
+import type { Province } from '../../../src/domain/types';
+import { buildSnapshot } from '../../factories/directory';
+import { layOutMaps } from '../../helpers/map';
+import { pressButton } from '../../helpers/pressButton';
+import { renderApp } from '../../helpers/renderApp';
+import { CEBU_INN, PLACES } from './openMap';
+
+const SPOT = { lat: 10.3012345, lng: 123.9012345 };
+
+async function openPicker(province: Province) {
+  const { device, navigate } = await renderApp({
+    snapshot: buildSnapshot(PLACES),
+  });
+  await navigate('SubmissionForm');
+  fireEvent(screen.getByLabelText(/^Province/), 'valueChange', province);
+  await pressButton('Place the pin on the map');
+  await layOutMaps();
+  return device.map;
+}
+
+async function placePin() {
+  const map = await openPicker('Cebu');
+  act(() => map.props?.onCameraChange({ center: SPOT, zoom: 17 }));
+  await pressButton('Use this spot');
+  await layOutMaps();
+  return map;
+}
+
+it('starts on the places of the chosen province', async () => {
+  const map = await openPicker('Cebu');
+  expect(getDistanceMeters(map.props!.camera.center, CEBU_INN)).toBeLessThan(
+    500,
+  );
+});
+
+it('shows the whole directory for a province without places', async () => {
+  const map = await openPicker('Abra');
+  expect(map.props?.points).toHaveLength(PLACES.length);
+});
+
+it('names a listed place that the user presses', async () => {
+  await openPicker('Cebu');
+  await pressButton(CEBU_INN.name);
+  expect(screen.getByText('Already listed: Sugbo Inn')).toBeOnTheScreen();
+});
+
+it('asks the user to zoom in before it accepts a pin', async () => {
+  await openPicker('Abra');
+  expect(
+    screen.getByText('Zoom in closer to place the pin exactly.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Use this spot' })).toBeDisabled();
+});
+
+it('takes the centre of the map, rounded to a metre', async () => {
+  const map = await placePin();
+  expect(map.props?.selectedPoint).toMatchObject({
+    lat: 10.30123,
+    lng: 123.90123,
+  });
+});
+
+it('starts on the pin when it is moved', async () => {
+  const map = await placePin();
+
+  await pressButton('Move pin');
+  await layOutMaps();
+
+  expect(map.cameraMoves.at(-1)).toEqual({
+    center: { lat: 10.30123, lng: 123.90123 },
+    zoom: 16,
+  });
+});
+
+it('removes the pin', async () => {
+  await placePin();
+  await pressButton('Remove pin');
+  expect(
+    screen.getByRole('button', { name: 'Place the pin on the map' }),
+  ).toBeOnTheScreen();
+});
+
+it('places no pin when closed', async () => {
+  await openPicker('Cebu');
+  await pressButton('Close');
+  expect(screen.queryByRole('button', { name: 'Remove pin' })).toBeNull();
+});
