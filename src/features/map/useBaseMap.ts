@@ -20,27 +20,37 @@ function useIsDownloaded(position: Coordinates): boolean {
   );
 }
 
-/** Decides whether the provider's map or OfflineMapView shows `center`. */
+function isUsable(loadState: LoadState, isDownloaded: boolean): boolean {
+  // Around a downloaded area some tiles are missing, but its streets are there.
+  return loadState === 'tiles'
+    ? isDownloaded
+    : loadState === 'loading' || loadState === 'loaded';
+}
+
+/**
+ * Decides whether the provider's map or OfflineMapView shows `center`. After a
+ * failure, the provider is tried again when the network returns or `center`
+ * enters a downloaded area.
+ */
 export function useBaseMap(center: Coordinates) {
   const hasProvider = useServices().MapView !== OfflineMapView;
   const isOnline = useIsOnline();
   const isDownloaded = useIsDownloaded(center);
   const [loadState, setLoadState] = useState<LoadState>('loading');
 
-  const retry = useCallback(
-    () => setLoadState(state => (state === 'loaded' ? state : 'loading')),
-    [],
-  );
-  useEffect(() => {
-    if (isOnline) {
-      retry();
+  const [previous, setPrevious] = useState({ isOnline, isDownloaded });
+  if (
+    previous.isOnline !== isOnline ||
+    previous.isDownloaded !== isDownloaded
+  ) {
+    setPrevious({ isOnline, isDownloaded });
+    const hasNewTileSource =
+      (isOnline && !previous.isOnline) ||
+      (isDownloaded && !previous.isDownloaded);
+    if (hasNewTileSource && !isUsable(loadState, previous.isDownloaded)) {
+      setLoadState('loading');
     }
-  }, [isOnline, retry]);
-  useEffect(() => {
-    if (isDownloaded) {
-      retry();
-    }
-  }, [isDownloaded, retry]);
+  }
 
   const isLoading = hasProvider && loadState === 'loading';
   useEffect(() => {
@@ -57,18 +67,13 @@ export function useBaseMap(center: Coordinates) {
     [],
   );
 
-  // Around a downloaded area some tiles are missing, but its streets are there.
-  const isProviderShown =
-    hasProvider &&
-    (loadState === 'loading' ||
-      loadState === 'loaded' ||
-      (loadState === 'tiles' && isDownloaded));
+  const isProviderShown = hasProvider && isUsable(loadState, isDownloaded);
 
   return {
     isProviderShown,
     isLoading,
     areTilesMissing: !isProviderShown || (!isOnline && !isDownloaded),
-    retry: hasProvider && isOnline ? retry : undefined,
+    retry: hasProvider && isOnline ? () => setLoadState('loading') : undefined,
     onLoad,
     onLoadFailure: setLoadState,
   };

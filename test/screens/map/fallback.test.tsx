@@ -105,6 +105,25 @@ it('keeps the provider’s map over a downloaded area while offline', async () =
   expectProviderMap();
 });
 
+it('returns to the provider’s map when the camera enters a downloaded area', async () => {
+  const app = await openMap({ places: [CEBU_INN] });
+  app.services.offlineMaps.downloadProvince('Cebu');
+  await advanceTimers(4000);
+  await setOnline(app, false);
+  act(() =>
+    app.device.map.props?.onCameraChange({
+      center: { lat: 11, lng: 124 },
+      zoom: 7,
+    }),
+  );
+  await failTiles(app);
+  expectOfflineMap();
+
+  await moveToCebu(app);
+
+  expectProviderMap();
+});
+
 it('names the town in a mini map without tiles', async () => {
   const { navigate } = await openMap({ loadOutcome: 'refused' });
 
