@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import type { Scene, SceneContext } from '../Scene';
 
 async function pressButton({ page }: SceneContext, name: string) {
@@ -13,6 +14,26 @@ async function searchOnMap(context: SceneContext, text: string) {
   await page.getByPlaceholder(t('browse.searchPlaceholder')).fill(text);
   await page.keyboard.press('Enter');
   await openMap(context);
+}
+
+function scrollToCenter(locator: Locator) {
+  return locator.evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
+  );
+}
+
+async function showMiniMap({ page, navigate }: SceneContext, placeId: string) {
+  await navigate('PlaceDetail', { placeId });
+  await scrollToCenter(page.getByRole('figure'));
+}
+
+async function openPinPicker(context: SceneContext, province: string) {
+  const { page, t, navigate } = context;
+  await navigate('SubmissionForm');
+  await page
+    .getByRole('combobox', { name: t('contribute.fields.province') })
+    .selectOption(province);
+  await pressButton(context, t('map.pin.place'));
 }
 
 async function startDownload(context: SceneContext, province: string) {
@@ -41,6 +62,43 @@ export const scenes: Scene[] = [
     async prepare(context) {
       await searchOnMap(context, 'curacha');
       await pressButton(context, 'The Original Zamboanga');
+    },
+  },
+  {
+    name: 'map-same-spot',
+    async prepare(context) {
+      await context.page.evaluate(async () => {
+        const { fakes, services } = window.preview;
+        const { meta, places } = fakes.api.snapshot;
+        fakes.api.snapshot = {
+          ...fakes.api.snapshot,
+          meta: { ...meta, version: meta.version + 1 },
+          places: places.map(place =>
+            place.city === 'Manila'
+              ? { ...place, lat: 14.6, lng: 120.98 }
+              : place,
+          ),
+        };
+        await services.directory.checkForUpdate({ force: true });
+      });
+      await searchOnMap(context, 'manila');
+      await pressButton(context, context.t('map.cluster', { count: 3 }));
+    },
+  },
+  { name: 'mini-map-coast', prepare: context => showMiniMap(context, 'ranao') },
+  { name: 'mini-map-inland', prepare: context => showMiniMap(context, 'nur') },
+  {
+    name: 'pin-picker-zoomed-out',
+    prepare: context => openPinPicker(context, 'Metro Manila'),
+  },
+  { name: 'pin-picker', prepare: context => openPinPicker(context, 'Cebu') },
+  {
+    name: 'pin-placed',
+    async prepare(context) {
+      const { page, t } = context;
+      await openPinPicker(context, 'Cebu');
+      await pressButton(context, t('map.pin.confirm'));
+      await scrollToCenter(page.getByRole('figure'));
     },
   },
   { name: 'offline-maps', prepare: openOfflineMaps },

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDistanceMeters } from '../../../src/domain/distance';
 import type { Province } from '../../../src/domain/types';
 import { buildSnapshot } from '../../factories/directory';
 import { layOutMaps } from '../../helpers/map';
 import { pressButton } from '../../helpers/pressButton';
 import { renderApp } from '../../helpers/renderApp';
+import { pickValue } from '../../helpers/submissionForm';
 import { CEBU_INN, PLACES } from './openMap';
 
 const SPOT = { lat: 10.3012345, lng: 123.9012345 };
@@ -14,7 +15,7 @@ async function openPicker(province: Province) {
     snapshot: buildSnapshot(PLACES),
   });
   await navigate('SubmissionForm');
-  fireEvent(screen.getByLabelText(/^Province/), 'valueChange', province);
+  await pickValue('Province', province);
   await pressButton('Place the pin on the map');
   await layOutMaps();
   return device.map;
