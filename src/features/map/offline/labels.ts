@@ -66,7 +66,7 @@ function estimateTextSize(text: string): Size {
   return { width: Math.min(width, MAX_LABEL_WIDTH), height: LABEL_HEIGHT };
 }
 
-function getBoxesBelowAndAbove(markerBox: Box, size: Size): Box[] {
+function getBoxesBelowAndAbove(markerBox: Box, size: Size): [Box, Box] {
   const x = markerBox.x + (markerBox.width - size.width) / 2;
   return [
     { x, y: markerBox.y + markerBox.height + GAP, ...size },
@@ -109,15 +109,18 @@ export function layOutLabels({
       return;
     }
     const { marker } = obstacle;
+    const [below, above] = getBoxesBelowAndAbove(obstacle.box, size);
+    const label = { key, kind: 'town', text, anchor: marker } as const;
     // A name next to a marker reads as that marker's town.
-    const isMisleading =
-      (marker.kind === 'pin' && marker.point.city !== text) ||
-      labels.some(label => label.anchor === marker);
-    if (!isMisleading) {
-      addLabel(
-        { key, kind: 'town', text, anchor: marker },
-        getBoxesBelowAndAbove(obstacle.box, size),
-      );
+    if (
+      labels.some(other => other.kind === 'town' && other.anchor === marker)
+    ) {
+      return;
+    }
+    if (marker.kind === 'cluster') {
+      addLabel(label, [position.y < marker.y ? above : below]);
+    } else if (marker.point.city === text || marker.point.city === '') {
+      addLabel(label, [below, above]);
     }
   }
 
