@@ -19,12 +19,16 @@ export function formatSubcategory(t: TFunction, place: Place): string {
   );
 }
 
-/** Appends the city and province, unless the address already has them as parts. */
+/** Appends the city and the province, each unless the address already names it. */
 export function formatAddress({ address, city, province }: Place): string {
-  const parts = [...address.split(','), city, province]
-    .map(part => part.trim())
-    .filter(Boolean);
-  return [...new Set(parts)].join(', ');
+  const addressParts = address
+    .split(',')
+    .map(part => part.trim().toLowerCase());
+  const isNamed = (name: string) => addressParts.includes(name.toLowerCase());
+  const isCityNamed = [city, `${city} City`, `City of ${city}`].some(isNamed);
+  return [address, !isCityNamed && city, !isNamed(province) && province]
+    .filter(Boolean)
+    .join(', ');
 }
 
 export function formatSource(t: TFunction, place: Place): string {
