@@ -1,8 +1,21 @@
 import { Mutex } from 'async-mutex';
-import { open, type NitroSQLiteConnection } from 'react-native-nitro-sqlite';
+import {
+  NitroSQLite,
+  open,
+  type NitroSQLiteConnection,
+} from 'react-native-nitro-sqlite';
 import type { SqlDatabase, SqlValue } from '../ports/SqlDatabase';
 
 const FILE_NAME = 'directory.sqlite';
+
+/** A native connection outlives a reload of the JavaScript, and blocks `open`. */
+function closeStaleConnection(): void {
+  try {
+    NitroSQLite.native.close(FILE_NAME);
+  } catch {
+    // There was none.
+  }
+}
 
 /** Call once per process: the library refuses to open a file twice. */
 export function createNitroSqlDatabase(): SqlDatabase {
@@ -15,6 +28,7 @@ export function createNitroSqlDatabase(): SqlDatabase {
   ): Promise<Result> {
     return mutex.runExclusive(async () => {
       if (!openConnection) {
+        closeStaleConnection();
         openConnection = open({ name: FILE_NAME });
         // Android gives SQLite no directory for temporary files.
         await openConnection.executeAsync('PRAGMA temp_store = MEMORY');

@@ -1,4 +1,5 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { formatLocality } from '../domain/locality';
 import type { Place } from '../domain/types';
 import { OpenStatus } from '../features/hours/OpenStatus';
 import { NextIqamahBadge } from '../features/iqamah/NextIqamahBadge';
@@ -41,7 +42,7 @@ export function PlaceRow({ place, onPress, style }: Props) {
           )}
         </View>
         <Text variant="caption" color="secondaryText">
-          {[place.city, place.province].filter(Boolean).join(', ')}
+          {formatLocality(place)}
         </Text>
         <OpenStatus place={place} />
         <View style={styles.badges}>

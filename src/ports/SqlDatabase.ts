@@ -8,7 +8,7 @@ export interface SqlCommand {
 
 export interface SqlDatabase {
   query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
-  /** Runs all commands in one transaction, which rolls back on any error. */
+  /** Runs one or more commands in one transaction, which rolls back on any error. */
   executeBatch(commands: SqlCommand[]): Promise<void>;
   /** Deletes the database file. The next call opens an empty database. */
   deleteFile(): Promise<void>;

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -15,11 +14,10 @@ export function BrowseScreen() {
   const insets = useSafeAreaInsets();
   const { browse, directory } = useServices();
   const status = useStore(directory.store, state => state.status);
-  const [isSearchActive, setIsSearchActive] = useState(false);
   const showsRecentSearches = useStore(
     browse.store,
-    ({ inputText, searchText }) =>
-      searchText === '' && (isSearchActive || inputText !== ''),
+    ({ inputText, searchText, isTyping }) =>
+      searchText === '' && (isTyping || inputText !== ''),
   );
 
   if (status === 'empty') {
@@ -28,10 +26,7 @@ export function BrowseScreen() {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.searchBar}>
-        <BrowseSearchBar
-          isClosable={showsRecentSearches}
-          onActiveChange={setIsSearchActive}
-        />
+        <BrowseSearchBar isClosable={showsRecentSearches} />
       </View>
       <View style={styles.content}>
         {/* The results stay mounted, so closing the search keeps the scroll position and the map. */}
@@ -40,7 +35,7 @@ export function BrowseScreen() {
         </View>
         {showsRecentSearches && (
           <View style={styles.overlay}>
-            <RecentSearches onClose={() => setIsSearchActive(false)} />
+            <RecentSearches />
           </View>
         )}
       </View>

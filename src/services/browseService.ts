@@ -19,6 +19,8 @@ export interface BrowseState {
   inputText: string;
   /** What is searched: `inputText` after the debounce, or empty while too short. */
   searchText: string;
+  /** True from a tap on the field until the search is submitted or left. */
+  isTyping: boolean;
   filters: BrowseFilters;
   view: BrowseView;
 }
@@ -26,7 +28,8 @@ export interface BrowseState {
 export interface BrowseService {
   store: StoreApi<BrowseState>;
   setInputText(text: string): void;
-  /** Like `setInputText`, without the debounce. */
+  setIsTyping(isTyping: boolean): void;
+  /** Searches `text` at once, and ends the typing. */
   submitText(text: string): void;
   /** A change of province also clears the city. */
   setFilters(changes: Partial<BrowseFilters>): void;
@@ -54,12 +57,13 @@ export function createBrowseService(): BrowseService {
   const store = createStore<BrowseState>(() => ({
     inputText: '',
     searchText: '',
+    isTyping: false,
     filters: NO_FILTERS,
     view: 'list',
   }));
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function submitText(text: string): void {
+  function applyText(text: string): void {
     clearTimeout(debounceTimer);
     store.setState({
       inputText: text,
@@ -67,16 +71,22 @@ export function createBrowseService(): BrowseService {
     });
   }
 
+  function submitText(text: string): void {
+    applyText(text);
+    store.setState({ isTyping: false });
+  }
+
   return {
     store,
+    setIsTyping: isTyping => store.setState({ isTyping }),
     submitText,
     setInputText(text) {
       if (!isSearchable(text)) {
-        submitText(text);
+        applyText(text);
         return;
       }
       clearTimeout(debounceTimer);
-      debounceTimer = setTimeout(() => submitText(text), SEARCH_DEBOUNCE_MS);
+      debounceTimer = setTimeout(() => applyText(text), SEARCH_DEBOUNCE_MS);
       store.setState({ inputText: text });
     },
     setFilters(changes) {

@@ -177,7 +177,8 @@ export function createDirectoryService({
         // The file could not be opened, so there is nowhere to download to.
         return store.getState().failure ?? 'failed';
       }
-      return force || (await isCheckDue()) ? runUpdate() : 'not_due';
+      const isEmpty = store.getState().status === 'empty';
+      return force || isEmpty || (await isCheckDue()) ? runUpdate() : 'not_due';
     },
   };
 }

@@ -1,5 +1,9 @@
 import type { Scene, SceneContext } from '../Scene';
 
+async function waitForRows({ page }: SceneContext) {
+  await page.getByTestId('place-row').first().waitFor();
+}
+
 async function typeSearch({ page, t }: SceneContext, text: string) {
   await page.getByPlaceholder(t('browse.searchPlaceholder')).fill(text);
 }
@@ -21,13 +25,36 @@ async function chooseOption({ page }: SceneContext, name: string) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'browse' },
+  { name: 'browse', prepare: waitForRows },
   { name: 'browse-near-me', prepare: pressNearMe },
-  { name: 'browse-near-me-approximate', settings: { position: 'approximate' }, prepare: pressNearMe },
-  { name: 'browse-location-off', settings: { position: 'denied' }, prepare: pressNearMe },
-  { name: 'browse-location-timeout', settings: { position: 'timeout' }, prepare: pressNearMe },
-  { name: 'browse-map-view', prepare: context => chooseOption(context, context.t('browse.views.map')) },
-  { name: 'browse-corrected-search', prepare: context => typeSearch(context, 'cresent') },
+  {
+    name: 'browse-near-me-approximate',
+    settings: { position: 'approximate' },
+    prepare: pressNearMe,
+  },
+  {
+    name: 'browse-location-off',
+    settings: { position: 'denied' },
+    prepare: pressNearMe,
+  },
+  {
+    name: 'browse-location-timeout',
+    settings: { position: 'timeout' },
+    prepare: pressNearMe,
+  },
+  {
+    name: 'browse-map-view',
+    prepare: context => chooseOption(context, context.t('browse.views.map')),
+  },
+  {
+    name: 'browse-corrected-search',
+    async prepare(context) {
+      await typeSearch(context, 'cresent');
+      await context.page
+        .getByText(context.t('browse.correction', { text: 'crescent' }))
+        .waitFor();
+    },
+  },
   {
     name: 'browse-recent-searches',
     async prepare(context) {
@@ -62,23 +89,31 @@ export const scenes: Scene[] = [
     async prepare(context) {
       await openFilterSheet(context);
       await chooseOption(context, context.t('browse.hours.open'));
-      await context.page.getByRole('button', { name: context.t('common.close'), exact: true }).click();
+      await context.page
+        .getByRole('button', { name: context.t('common.close'), exact: true })
+        .click();
     },
   },
   {
     name: 'browse-saved-directory',
-    async prepare({ page }) {
-      await page.evaluate(() => {
+    async prepare(context) {
+      await waitForRows(context);
+      await context.page.evaluate(() => {
         window.preview.fakes.api.mode = 'failing';
-        return window.preview.services.directory.checkForUpdate({ force: true });
+        return window.preview.services.directory.checkForUpdate({
+          force: true,
+        });
       });
     },
   },
   {
     name: 'browse-error',
     async prepare(context) {
+      await waitForRows(context);
       await context.page.evaluate(() =>
-        window.preview.services.database.executeBatch([{ sql: 'DROP TABLE place_search' }]),
+        window.preview.services.database.executeBatch([
+          { sql: 'DROP TABLE place_search' },
+        ]),
       );
       await typeSearch(context, 'beef');
       await context.page.getByText(context.t('browse.error.title')).waitFor();

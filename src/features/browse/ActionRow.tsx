@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -9,6 +9,9 @@ import { createThemedStyles, useColors } from '../../styles/theme';
 import { radii, shadows, sizes, spacing } from '../../styles/tokens';
 import { useBrowseFilters } from './useBrowseQuery';
 import { ViewToggle } from './ViewToggle';
+
+/** On a narrower screen Near me shows only its icon, to leave room for the province. */
+const MIN_LABEL_SCREEN_WIDTH = 350;
 
 interface Props {
   onProvincePress(): void;
@@ -21,6 +24,7 @@ export function ActionRow({ onProvincePress, onNearMePress }: Props) {
   const styles = useStyles();
   const { coordinates, isLocating } = useStore(useServices().position.store);
   const province = useBrowseFilters().province ?? t('browse.province.all');
+  const hasNearMeLabel = useWindowDimensions().width >= MIN_LABEL_SCREEN_WIDTH;
   const isNearMeOn = coordinates !== null;
   const nearMeColor = isNearMeOn ? 'onHighlight' : 'text';
   return (
@@ -35,29 +39,33 @@ export function ActionRow({ onProvincePress, onNearMePress }: Props) {
         </Text>
         <Icon name="chevron-down" size={16} />
       </Touchable>
-      <Touchable
-        role="switch"
-        aria-checked={isNearMeOn}
-        aria-busy={isLocating}
-        aria-label={t('browse.nearMe.label')}
-        hasHaptic
-        onPress={onNearMePress}
-        style={[styles.pill, isNearMeOn && styles.highlighted]}
-      >
-        {isLocating ? (
-          <ActivityIndicator
-            aria-hidden
-            color={colors[nearMeColor]}
-            style={styles.spinner}
-          />
-        ) : (
-          <Icon name="navigation" size={16} color={nearMeColor} />
-        )}
-        <Text variant="label" color={nearMeColor}>
-          {t('browse.nearMe.label')}
-        </Text>
-      </Touchable>
-      <ViewToggle />
+      <View style={styles.group}>
+        <Touchable
+          role="switch"
+          aria-checked={isNearMeOn}
+          aria-busy={isLocating}
+          aria-label={t('browse.nearMe.label')}
+          hasHaptic
+          onPress={onNearMePress}
+          style={[styles.pill, isNearMeOn && styles.highlighted]}
+        >
+          {isLocating ? (
+            <ActivityIndicator
+              aria-hidden
+              color={colors[nearMeColor]}
+              style={styles.spinner}
+            />
+          ) : (
+            <Icon name="navigation" size={16} color={nearMeColor} />
+          )}
+          {hasNearMeLabel && (
+            <Text variant="label" color={nearMeColor}>
+              {t('browse.nearMe.label')}
+            </Text>
+          )}
+        </Touchable>
+        <ViewToggle />
+      </View>
     </View>
   );
 }
@@ -66,24 +74,26 @@ const useStyles = createThemedStyles(colors => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.sm,
+    gap: spacing.sm - 2,
     paddingHorizontal: spacing.lg,
   },
+  group: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm - 2 },
   pill: {
     flexGrow: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs + 2,
-    paddingHorizontal: spacing.md,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md - 2,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
   // It takes the free width, and a line of its own where less than this is left.
-  province: { flexGrow: 100, flexBasis: 120, maxWidth: '100%' },
-  provinceLabel: { flex: 1, paddingLeft: 2 },
+  province: { flexGrow: 100, flexBasis: 120 },
+  provinceLabel: { flex: 1, paddingLeft: spacing.xs },
   highlighted: { backgroundColor: colors.highlight },
   spinner: { width: 16 },
 }));

@@ -1,57 +1,35 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import type { PlaceQuery } from '../../domain/directory';
 import { ActionRow } from './ActionRow';
 import { CategoryTiles } from './CategoryTiles';
-import { FilterSheet } from './FilterSheet';
-import { ProvinceSheet } from './ProvinceSheet';
 import { ResultNotes } from './ResultNotes';
 import { ResultSummary } from './ResultSummary';
-import { useNearMe, type LocationOffReason } from './useNearMe';
 import type { PlaceResults } from './usePlaceResults';
-
-type OpenSheet =
-  | { name: 'province'; locationOffReason?: LocationOffReason }
-  | { name: 'filters' };
 
 interface Props {
   query: PlaceQuery;
   results: PlaceResults;
+  onProvincePress(): void;
+  onNearMePress(): void;
+  onFiltersPress(): void;
 }
 
 /** The controls above the list and above the map. */
-export function BrowseHeader({ query, results }: Props) {
-  const [sheet, setSheet] = useState<OpenSheet>();
-  const closeSheet = () => setSheet(undefined);
-  const toggleNearMe = useNearMe(locationOffReason =>
-    setSheet({ name: 'province', locationOffReason }),
-  );
+export function BrowseHeader({
+  query,
+  results,
+  onFiltersPress,
+  ...actionProps
+}: Props) {
   return (
     <View>
       <CategoryTiles />
-      <ActionRow
-        onProvincePress={() => setSheet({ name: 'province' })}
-        onNearMePress={toggleNearMe}
-      />
+      <ActionRow {...actionProps} />
       <ResultSummary
         totalCount={results.totalCount}
-        onFiltersPress={() => setSheet({ name: 'filters' })}
+        onFiltersPress={onFiltersPress}
       />
       <ResultNotes query={query} correctedText={results.correctedText} />
-      {sheet?.name === 'province' && (
-        <ProvinceSheet
-          query={query}
-          locationOffReason={sheet.locationOffReason}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.name === 'filters' && (
-        <FilterSheet
-          query={query}
-          totalCount={results.totalCount ?? 0}
-          onClose={closeSheet}
-        />
-      )}
     </View>
   );
 }

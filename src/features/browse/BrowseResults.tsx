@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
@@ -5,9 +6,16 @@ import { createThemedStyles } from '../../styles/theme';
 import { radii } from '../../styles/tokens';
 import { DirectoryMap } from '../map/DirectoryMap';
 import { BrowseHeader } from './BrowseHeader';
+import { FilterSheet } from './FilterSheet';
 import { PlaceList } from './PlaceList';
+import { ProvinceSheet } from './ProvinceSheet';
 import { useBrowseQuery } from './useBrowseQuery';
+import { useNearMe, type LocationOffReason } from './useNearMe';
 import { usePlaceResults } from './usePlaceResults';
+
+type OpenSheet =
+  | { name: 'province'; locationOffReason?: LocationOffReason }
+  | { name: 'filters' };
 
 /** The list or the map. Both show the places of one query. */
 export function BrowseResults() {
@@ -15,17 +23,48 @@ export function BrowseResults() {
   const view = useStore(useServices().browse.store, state => state.view);
   const query = useBrowseQuery();
   const results = usePlaceResults(query);
-  const header = <BrowseHeader query={query} results={results} />;
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const closeSheet = () => setSheet(undefined);
+  const toggleNearMe = useNearMe(locationOffReason =>
+    setSheet({ name: 'province', locationOffReason }),
+  );
 
-  if (view === 'list' || !results.totalCount) {
-    return <PlaceList header={header} results={results} />;
-  }
+  const header = (
+    <BrowseHeader
+      query={query}
+      results={results}
+      onProvincePress={() => setSheet({ name: 'province' })}
+      onNearMePress={toggleNearMe}
+      onFiltersPress={() => setSheet({ name: 'filters' })}
+    />
+  );
+
   return (
     <>
-      <View style={styles.mapHeader}>{header}</View>
-      <View style={styles.map}>
-        <DirectoryMap query={query} />
-      </View>
+      {view === 'map' && results.totalCount ? (
+        <>
+          <View style={styles.mapHeader}>{header}</View>
+          <View style={styles.map}>
+            <DirectoryMap query={query} />
+          </View>
+        </>
+      ) : (
+        <PlaceList header={header} results={results} />
+      )}
+      {sheet?.name === 'province' && (
+        <ProvinceSheet
+          query={query}
+          locationOffReason={sheet.locationOffReason}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'filters' && (
+        <FilterSheet
+          query={query}
+          totalCount={results.totalCount ?? 0}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

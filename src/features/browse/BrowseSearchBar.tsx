@@ -11,10 +11,9 @@ import { useRememberSearch } from './useRememberSearch';
 interface Props {
   /** Replaces the logo with a button that closes the recent searches. */
   isClosable: boolean;
-  onActiveChange(isActive: boolean): void;
 }
 
-export function BrowseSearchBar({ isClosable, onActiveChange }: Props) {
+export function BrowseSearchBar({ isClosable }: Props) {
   const { t } = useTranslation();
   const { browse } = useServices();
   const inputText = useStore(browse.store, state => state.inputText);
@@ -23,7 +22,6 @@ export function BrowseSearchBar({ isClosable, onActiveChange }: Props) {
   function finishTyping(text: string) {
     browse.submitText(text);
     rememberSearch();
-    onActiveChange(false);
     Keyboard.dismiss();
   }
 
@@ -33,9 +31,9 @@ export function BrowseSearchBar({ isClosable, onActiveChange }: Props) {
       placeholder={t('browse.searchPlaceholder')}
       value={inputText}
       onChangeText={browse.setInputText}
-      onFocus={() => onActiveChange(true)}
+      onFocus={() => browse.setIsTyping(true)}
       // An empty field stays active, because a tap on a recent search can blur it.
-      onBlur={() => inputText !== '' && onActiveChange(false)}
+      onBlur={() => inputText !== '' && browse.setIsTyping(false)}
       onSubmitEditing={() => finishTyping(inputText)}
       leading={
         isClosable ? (

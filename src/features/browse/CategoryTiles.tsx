@@ -66,14 +66,14 @@ const useStyles = createThemedStyles(colors => ({
   // The vertical padding keeps the shadows inside the scroll view.
   row: {
     flexGrow: 1,
-    gap: spacing.sm,
+    gap: spacing.sm - 2,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
   tile: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: 52,
     minHeight: sizes.categoryTile,
     alignItems: 'center',
     justifyContent: 'center',

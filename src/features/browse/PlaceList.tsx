@@ -45,7 +45,6 @@ export function PlaceList({ header, results }: Props) {
   return (
     <FlashList
       ref={listRef}
-      testID="place-list"
       data={results.places}
       keyExtractor={place => place.id}
       renderItem={renderRow}

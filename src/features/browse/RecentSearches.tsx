@@ -13,11 +13,7 @@ import { useServices } from '../../hooks/useServices';
 import { sizes, spacing } from '../../styles/tokens';
 import { useRememberSearch } from './useRememberSearch';
 
-interface Props {
-  onClose(): void;
-}
-
-export function RecentSearches({ onClose }: Props) {
+export function RecentSearches() {
   const { t } = useTranslation();
   const { browse, recentSearches, reportError } = useServices();
   const searches = useStore(recentSearches.store);
@@ -31,15 +27,14 @@ export function RecentSearches({ onClose }: Props) {
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidHide', () => {
       Keyboard.dismiss();
-      onClose();
+      browse.setIsTyping(false);
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [browse]);
 
   function runSearch(text: string) {
     browse.submitText(text);
     rememberSearch();
-    onClose();
     Keyboard.dismiss();
   }
 

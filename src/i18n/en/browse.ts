@@ -73,7 +73,8 @@ export const browse = {
     message: 'After that, search, the map and reminders work without signal.',
     action: 'Download',
     inProgress: 'Downloading the directory',
-    inProgressMessage: 'It takes a moment, and then it works without signal.',
+    inProgressMessage:
+      'This takes a moment. After that, the whole guide works without signal.',
     offline:
       'You’re offline. Turn on Wi-Fi or mobile data, and the download starts by itself.',
     failed: 'The download didn’t finish. Check your signal and try again.',

@@ -1,7 +1,10 @@
-import { open } from 'react-native-nitro-sqlite';
+import { NitroSQLite, open } from 'react-native-nitro-sqlite';
 import { createNitroSqlDatabase } from '../../../src/adapters/nitroSqlDatabase';
 
-jest.mock('react-native-nitro-sqlite', () => ({ open: jest.fn() }));
+jest.mock('react-native-nitro-sqlite', () => ({
+  open: jest.fn(),
+  NitroSQLite: { native: { close: jest.fn() } },
+}));
 
 function createAdapter() {
   const connection = {
@@ -24,6 +27,14 @@ test('opens the file once for concurrent queries', async () => {
   ]);
   expect(results).toEqual([[{ id: 'a' }], [{ id: 'a' }]]);
   expect(open).toHaveBeenCalledTimes(1);
+});
+
+test('opens the file when no stale connection exists to close', async () => {
+  const { database } = createAdapter();
+  jest.mocked(NitroSQLite.native.close).mockImplementationOnce(() => {
+    throw new Error('directory.sqlite is not open');
+  });
+  expect(await database.query('SELECT 1')).toEqual([{ id: 'a' }]);
 });
 
 test('sends a batch in one call, without empty parameter lists', async () => {
