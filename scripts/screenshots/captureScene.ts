@@ -83,10 +83,10 @@ export async function captureScene({
       await page.getByRole('tab', { name: t('common.tabs.Browse') }).waitFor();
     }
     await page.waitForFunction(() => {
-      const { status, isUpdating } =
+      const { status, failure } =
         window.preview.services.directory.store.getState();
       const isStalled = window.preview.fakes.api.mode === 'slow';
-      return status !== 'loading' && (!isUpdating || isStalled);
+      return status === 'ready' || failure !== null || isStalled;
     });
     await scaleText(page, variant.textScale);
     await scene.prepare?.({ page, t, navigate });

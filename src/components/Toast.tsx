@@ -1,17 +1,17 @@
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated } from 'react-native';
 import FlashMessage, {
   hideMessage,
   showMessage,
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsReducedMotion } from '../hooks/useIsReducedMotion';
 import { createThemedStyles } from '../styles/theme';
 import { radii, shadows, sizes, spacing } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const FADE_MS = 150;
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 7000;
 /** Clears the tab bar with its Add button, and a screen's footer button. */
@@ -38,8 +38,13 @@ function Toast({
   action,
 }: ToastOptions & { message: string }) {
   const styles = useStyles();
+  const [opacity] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    const fadeIn = { toValue: 1, duration: FADE_MS, useNativeDriver: false };
+    Animated.timing(opacity, fadeIn).start();
+  }, [opacity]);
   return (
-    <View style={styles.toast}>
+    <Animated.View style={[styles.toast, { opacity }]}>
       <Icon name={icon} color="highlight" />
       <Text variant="label" color="onCharcoal" style={styles.message}>
         {message}
@@ -58,7 +63,7 @@ function Toast({
           </Text>
         </Touchable>
       )}
-    </View>
+    </Animated.View>
   );
 }
 
@@ -69,11 +74,10 @@ function ToastContent(props: { renderCustomContent(): ReactNode }) {
 /** Mount once, after the navigator. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  const isReducedMotion = useIsReducedMotion();
   return (
     <FlashMessage
       position={{ bottom: insets.bottom + BOTTOM_CLEARANCE, left: 0, right: 0 }}
-      animated={!isReducedMotion}
+      animated={false}
       MessageComponent={ToastContent}
     />
   );

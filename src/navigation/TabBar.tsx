@@ -32,7 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_LABEL_SCALE}
-        style={!isSelected && styles.unselectedLabel}
+        style={[styles.label, !isSelected && styles.unselectedLabel]}
       >
         {label}
       </Text>
@@ -75,6 +75,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View
+      role="tablist"
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom, spacing.xs) },
@@ -125,5 +126,7 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.background,
     backgroundColor: colors.highlight,
   },
+  // With a fixed line height, iOS can shrink a fitted label to 4 points.
+  label: { lineHeight: undefined },
   unselectedLabel: { fontFamily: fonts.regular },
 }));
