@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -75,7 +75,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View
-      role="tablist"
+      accessibilityRole={Platform.select({ ios: 'tabbar', default: 'tablist' })}
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom, spacing.xs) },
