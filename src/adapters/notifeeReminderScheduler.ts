@@ -16,6 +16,7 @@ import type {
   ReminderScheduler,
   ScheduledAlert,
 } from '../ports/ReminderScheduler';
+import { lightColors } from '../styles/colors';
 
 const REPEAT_FREQUENCIES = {
   daily: RepeatFrequency.DAILY,
@@ -53,6 +54,7 @@ async function prepareNotification(
     android: {
       channelId,
       category: AndroidCategory.REMINDER,
+      color: lightColors.accent,
       importance: AndroidImportance.HIGH,
       pressAction: { id: 'default' },
       showTimestamp: true,
@@ -80,16 +82,6 @@ async function getAlarmType(): Promise<AlarmType> {
 }
 
 /**
- * Android keeps the latest tap until it is read here, also after reporting it
- * as a PRESS event. iOS reports a launch tap only as that event.
- */
-async function takeLaunchPlaceId(): Promise<string | undefined> {
-  const launch =
-    Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
-  return readContent(launch?.notification)?.placeId;
-}
-
-/**
  * Registers Notifee's event handlers, so call it once, at module scope.
  * `onDelivery` runs after each delivered alert: always on Android, where it may
  * run without a UI, and in the foreground on iOS.
@@ -99,8 +91,10 @@ export function createNotifeeReminderScheduler(
 ): ReminderScheduler {
   const tapListeners = new Set<(placeId: string) => void>();
   let unhandledPlaceId: string | undefined;
+  let hasSeenTap = false;
 
   function handleTap(placeId: string | undefined): void {
+    hasSeenTap = true;
     if (tapListeners.size === 0) {
       unhandledPlaceId = placeId;
     } else if (placeId !== undefined) {
@@ -112,17 +106,20 @@ export function createNotifeeReminderScheduler(
   async function handleEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS) {
       handleTap(readContent(detail.notification)?.placeId);
-      await takeLaunchPlaceId();
     } else if (type === EventType.DELIVERED) {
       await onDelivery();
     }
   }
 
+  // iOS reports a launch tap as a PRESS event. Android also keeps it, and
+  // returns it on every call, so only a process that has seen no tap asks.
   async function handleLaunchTap(): Promise<void> {
-    const launchPlaceId = await takeLaunchPlaceId();
-    const placeId = unhandledPlaceId ?? launchPlaceId;
-    unhandledPlaceId = undefined;
-    handleTap(placeId);
+    if (!hasSeenTap && Platform.OS === 'android') {
+      const launch = await notifee.getInitialNotification();
+      if (launch) {
+        handleTap(readContent(launch.notification)?.placeId);
+      }
+    }
   }
 
   notifee.onForegroundEvent(handleEvent);
@@ -159,6 +156,10 @@ export function createNotifeeReminderScheduler(
 
     subscribeToTaps(listener) {
       tapListeners.add(listener);
+      if (unhandledPlaceId !== undefined) {
+        listener(unhandledPlaceId);
+        unhandledPlaceId = undefined;
+      }
       handleLaunchTap();
       return () => tapListeners.delete(listener);
     },

@@ -22,7 +22,7 @@ export function ReminderSettingsScreen({
   const { t } = useTranslation();
   const today = getDayNumber(useNow());
   const { isLoaded, reminders } = useRemindersState();
-  const { data, isPending, refetch } = useDirectoryQuery(
+  const { data, isPending, isPlaceholderData, refetch } = useDirectoryQuery(
     ['mosque', route.params.placeId],
     async repository => {
       const place = await repository.getPlace(route.params.placeId);
@@ -34,7 +34,7 @@ export function ReminderSettingsScreen({
   );
   const placeId = data?.place.id ?? route.params.placeId;
   const reminder = reminders.find(item => item.placeId === placeId);
-  const isLoading = isPending || !isLoaded;
+  const isLoading = isPending || isPlaceholderData || !isLoaded;
 
   if (data && isLoaded && listAvailablePrayers(data.timetable, today).length) {
     return <ReminderForm key={placeId} {...data} reminder={reminder} />;

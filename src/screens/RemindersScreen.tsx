@@ -18,7 +18,7 @@ export function RemindersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { browse } = useServices();
-  const { isLoaded, reminders } = useRemindersState();
+  const { isLoaded, reminders, restrictions } = useRemindersState();
   const entries = useReminderEntries(reminders);
   const hasReminders = reminders.length > 0;
 
@@ -57,7 +57,9 @@ export function RemindersScreen() {
           <RestrictionNotices
             kinds={['notifications', 'channel', 'exactAlarms']}
           />
-          <NextReminderCard entries={entries} />
+          {!restrictions.includes('notifications') && (
+            <NextReminderCard entries={entries} />
+          )}
           {entries.map(entry => (
             <ReminderRow key={entry.reminder.id} entry={entry} />
           ))}

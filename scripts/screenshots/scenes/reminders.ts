@@ -17,6 +17,7 @@ function saveReminder(
   return page.evaluate(
     async args => {
       const { directory, reminders } = window.preview.services;
+      await directory.checkForUpdate();
       const place = await directory.repository.getPlace(args.placeId);
       await reminders.saveReminder(place!, args.settings);
     },
@@ -57,7 +58,9 @@ async function showMosque(
   await context.navigate('PlaceDetail', { placeId });
   await context.page
     .getByText(text)
-    .evaluate(element => element.scrollIntoView());
+    .evaluate(element =>
+      element.parentElement?.parentElement?.parentElement?.scrollIntoView(),
+    );
 }
 
 export const scenes: Scene[] = [

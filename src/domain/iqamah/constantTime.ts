@@ -1,10 +1,5 @@
-import {
-  formatIsoDate,
-  getWeekday,
-  parseClockTime,
-  type DayNumber,
-} from '../manilaTime';
-import type { Prayer } from '../types';
+import { formatIsoDate, getWeekday, type DayNumber } from '../manilaTime';
+import type { IqamahTime, Prayer } from '../types';
 import {
   comparePrecedence,
   getSessionIndex,
@@ -13,36 +8,45 @@ import {
 } from './timetable';
 
 /**
- * Returns the minute of the day at which a session takes place on `firstDay`
- * and in every later week, or undefined when any row says otherwise.
+ * Returns those of `days` from which a session keeps one fixed time on that
+ * weekday for good: an open-ended row applies, and no row will override it.
  */
-export function findConstantMinute(
+export function filterConstantDays(
   { rowsByPrayer }: Timetable,
   prayer: Prayer,
   sessionIndex: number,
-  firstDay: DayNumber,
-): number | undefined {
-  const isoDate = formatIsoDate(firstDay);
-  const weekday = getWeekday(firstDay);
-  const listUpcomingRows = (name: Prayer) =>
-    rowsByPrayer[name].filter(
-      row => !isExpired(row, isoDate) && row.days.includes(weekday),
-    );
-
-  if (prayer === 'dhuhr' && listUpcomingRows('jumuah').length > 0) {
-    return undefined;
-  }
-  const rows = listUpcomingRows(prayer).filter(
-    row => getSessionIndex(row) === sessionIndex,
-  );
-  const [baseRow] = rows
-    .filter(row => row.validTo === undefined && row.validFrom <= isoDate)
+  days: DayNumber[],
+): DayNumber[] {
+  const rows = rowsByPrayer[prayer];
+  const replacingRows = prayer === 'dhuhr' ? rowsByPrayer.jumuah : [];
+  const openEndedRows = rows
+    .filter(
+      row => row.validTo === undefined && getSessionIndex(row) === sessionIndex,
+    )
     .sort(comparePrecedence);
-  if (baseRow?.time === undefined) {
-    return undefined;
+  if (openEndedRows.length === 0) {
+    return [];
   }
-  const isOverridden = rows.some(
-    row => row.time !== baseRow.time && comparePrecedence(row, baseRow) < 0,
-  );
-  return isOverridden ? undefined : parseClockTime(baseRow.time);
+  const firstTime = rows[0]?.time;
+  const hasSeveralTimes = rows.some(row => row.time !== firstTime);
+
+  return days.filter(day => {
+    const isoDate = formatIsoDate(day);
+    const weekday = getWeekday(day);
+    const isUpcoming = (row: IqamahTime) =>
+      row.days.includes(weekday) && !isExpired(row, isoDate);
+
+    const baseRow = openEndedRows.find(
+      row => row.validFrom <= isoDate && isUpcoming(row),
+    );
+    if (baseRow?.time === undefined || replacingRows.some(isUpcoming)) {
+      return false;
+    }
+    const isOverride = (row: IqamahTime) =>
+      row.time !== baseRow.time &&
+      isUpcoming(row) &&
+      getSessionIndex(row) === sessionIndex &&
+      comparePrecedence(row, baseRow) < 0;
+    return !(hasSeveralTimes && rows.some(isOverride));
+  });
 }

@@ -1,6 +1,5 @@
 import { getDayNumber, getWeekday, type DayNumber } from '../manilaTime';
 import {
-  FRIDAY,
   LOOKAHEAD_DAYS,
   listAvailablePrayers,
   listIqamahs,
@@ -9,13 +8,7 @@ import {
   type Timetable,
 } from './timetable';
 
-/** Returns the first day from `day` on that falls on `weekday`. */
-export function getNextDayWithWeekday(
-  day: DayNumber,
-  weekday: number,
-): DayNumber {
-  return day + ((weekday - getWeekday(day) + 7) % 7);
-}
+const FRIDAY = 5;
 
 /** Returns the first result of `findOnDay` within a year from `firstDay`. */
 export function findWithinYear<Result>(
@@ -50,5 +43,6 @@ export function listNextJumuahSessions(
   timetable: Timetable,
   day: DayNumber,
 ): Iqamah[] {
-  return listSessions(timetable, 'jumuah', getNextDayWithWeekday(day, FRIDAY));
+  const friday = day + ((FRIDAY - getWeekday(day) + 7) % 7);
+  return listSessions(timetable, 'jumuah', friday);
 }

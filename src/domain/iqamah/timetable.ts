@@ -12,13 +12,13 @@ import {
   type PrayerLocation,
 } from './prayerTimes';
 
-export const FRIDAY = 5;
-
 /** The number of days that a search for the next iqamah covers. */
 export const LOOKAHEAD_DAYS = 365;
 
 export interface Timetable {
   rowsByPrayer: Record<Prayer, IqamahTime[]>;
+  /** Returns the rows that are valid on `day`, whether or not they win. */
+  getRowsOfDay(day: DayNumber): IqamahTime[];
   getCalculatedTimes(day: DayNumber): CalculatedTimes;
 }
 
@@ -31,6 +31,30 @@ export interface Iqamah {
   startsAt: number;
   /** Set when the time follows the calculated prayer time. */
   offsetMinutes?: number;
+}
+
+function memoize<Result>(
+  compute: (key: number) => Result,
+): (key: number) => Result {
+  const results = new Map<number, Result>();
+  return key => {
+    const result = results.get(key) ?? compute(key);
+    results.set(key, result);
+    return result;
+  };
+}
+
+/** ISO dates order as strings, so thousands of dated rows stay unparsed. */
+function filterByRange(
+  rows: readonly IqamahTime[],
+  firstDay: DayNumber,
+  lastDay: DayNumber,
+): IqamahTime[] {
+  const firstDate = formatIsoDate(firstDay);
+  const lastDate = formatIsoDate(lastDay);
+  return rows.filter(
+    row => row.validFrom <= lastDate && !isExpired(row, firstDate),
+  );
 }
 
 /** `rows` are the iqamah rows of the mosque at `location`. */
@@ -48,20 +72,26 @@ export function createTimetable(
   };
   rows.forEach(row => rowsByPrayer[row.prayer].push(row));
 
-  const timesByDay = new Map<DayNumber, CalculatedTimes>();
-  function getCalculatedTimes(day: DayNumber): CalculatedTimes {
-    const times = timesByDay.get(day) ?? calculatePrayerTimes(location, day);
-    timesByDay.set(day, times);
-    return times;
-  }
-  return { rowsByPrayer, getCalculatedTimes };
+  // Narrowing to a week first avoids a scan of all rows for each day.
+  const getRowsOfWeek = memoize(week =>
+    filterByRange(rows, week * 7, week * 7 + 6),
+  );
+  return {
+    rowsByPrayer,
+    getRowsOfDay: memoize(day => {
+      const weekday = getWeekday(day);
+      return filterByRange(getRowsOfWeek(Math.floor(day / 7)), day, day).filter(
+        row => row.days.includes(weekday),
+      );
+    }),
+    getCalculatedTimes: memoize(day => calculatePrayerTimes(location, day)),
+  };
 }
 
 export function getSessionIndex(row: IqamahTime): number {
   return row.sessionIndex ?? 0;
 }
 
-/** ISO dates order as strings, so the thousands of dated rows stay unparsed. */
 export function isExpired(row: IqamahTime, isoDate: string): boolean {
   return row.validTo !== undefined && row.validTo < isoDate;
 }
@@ -80,17 +110,10 @@ export function comparePrecedence(a: IqamahTime, b: IqamahTime): number {
   );
 }
 
-/** Returns the row that applies on `day` to each session, in session order. */
-function selectRows(rows: IqamahTime[], day: DayNumber): IqamahTime[] {
-  const isoDate = formatIsoDate(day);
-  const weekday = getWeekday(day);
-  return rows
-    .filter(
-      row =>
-        row.validFrom <= isoDate &&
-        !isExpired(row, isoDate) &&
-        row.days.includes(weekday),
-    )
+/** Returns the winning row of each session of `prayer`, in session order. */
+function selectRows(rowsOfDay: IqamahTime[], prayer: Prayer): IqamahTime[] {
+  return rowsOfDay
+    .filter(row => row.prayer === prayer)
     .sort(
       (a, b) =>
         getSessionIndex(a) - getSessionIndex(b) || comparePrecedence(a, b),
@@ -126,11 +149,11 @@ export function listSessions(
   prayer: Prayer,
   day: DayNumber,
 ): Iqamah[] {
-  const { rowsByPrayer } = timetable;
-  if (prayer === 'dhuhr' && selectRows(rowsByPrayer.jumuah, day).length > 0) {
+  const rows = timetable.getRowsOfDay(day);
+  if (prayer === 'dhuhr' && rows.some(row => row.prayer === 'jumuah')) {
     return [];
   }
-  return selectRows(rowsByPrayer[prayer], day).map(row => {
+  return selectRows(rows, prayer).map(row => {
     const minuteOfDay = getMinuteOfRow(timetable, row, day);
     return {
       prayer,

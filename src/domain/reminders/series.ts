@@ -1,6 +1,5 @@
-import { findConstantMinute } from '../iqamah/constantTime';
-import { getNextDayWithWeekday } from '../iqamah/nextIqamah';
-import { getDayNumber, getWeekday } from '../manilaTime';
+import { filterConstantDays } from '../iqamah/constantTime';
+import { getDayNumber, getWeekday, type DayNumber } from '../manilaTime';
 import { PRAYERS, type Prayer } from '../types';
 import {
   compareFireTimes,
@@ -44,12 +43,8 @@ export function splitSeries(
   const sessionIndex = getSelectedSessionIndex(reminder, prayer);
   const today = getDayNumber(now);
 
-  const occurrences = series.weekdays
-    .map(weekday => getNextDayWithWeekday(today, weekday))
-    .filter(
-      day =>
-        findConstantMinute(timetable, prayer, sessionIndex, day) !== undefined,
-    )
+  const days = WEEKDAYS.map((_weekday, dayOffset) => today + dayOffset);
+  const occurrences = filterConstantDays(timetable, prayer, sessionIndex, days)
     .flatMap(day => {
       const occurrence = getOccurrence(reminder, timetable, prayer, day);
       return occurrence && occurrence.fireAt > now
@@ -76,7 +71,7 @@ export function splitSeries(
 /** Returns the one-shot alerts for the iqamahs of `day`. */
 export function listAlertsOfDay(
   seriesList: Series[],
-  day: number,
+  day: DayNumber,
 ): PlannedAlert[] {
   const weekday = getWeekday(day);
   return seriesList

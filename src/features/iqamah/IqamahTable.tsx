@@ -49,9 +49,11 @@ export function IqamahTable({ timetable, day, now }: Props) {
       return formatCountdown(t, iqamah.startsAt, now);
     }
     if (iqamah.day !== day) {
-      return isNext(iqamah)
-        ? formatRelativeDay(t, iqamah.day, today)
-        : t('iqamah.fridays');
+      return jumuahSessions.some(
+        session => session.startsAt === iqamah.startsAt,
+      )
+        ? t('iqamah.fridays')
+        : formatRelativeDay(t, iqamah.day, today);
     }
     return iqamah.offsetMinutes
       ? t('iqamah.offset', { minutes: iqamah.offsetMinutes })

@@ -12,6 +12,7 @@ import {
   listAvailablePrayers,
   type Timetable,
 } from '../../domain/iqamah/timetable';
+import { formatLocality } from '../../domain/locality';
 import { getDayNumber } from '../../domain/manilaTime';
 import { findNextOccurrence } from '../../domain/reminders/occurrences';
 import {
@@ -90,7 +91,7 @@ export function ReminderForm({ place, timetable, reminder }: Props) {
         <PlaceSummary
           category="mosque"
           name={place.name}
-          caption={[place.city, place.province].filter(Boolean).join(', ')}
+          caption={formatLocality(place)}
         />
       </Card>
       <LeadTimeStepper

@@ -8,6 +8,8 @@ import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, shadows, spacing } from '../../styles/tokens';
 
+const BUTTON_WIDTH = 96;
+
 interface Props {
   /** The accessible label of the Delete button. */
   label: string;
@@ -37,6 +39,7 @@ export function SwipeToDelete({ label, onDelete, children }: Props) {
     <View style={styles.shadow}>
       <Swipeable
         overshootRight={false}
+        useNativeAnimations={false}
         renderRightActions={renderDeleteButton}
         containerStyle={styles.container}
         childrenContainerStyle={styles.card}
@@ -50,9 +53,12 @@ export function SwipeToDelete({ label, onDelete, children }: Props) {
 const useStyles = createThemedStyles(colors => ({
   shadow: { borderRadius: radii.card, boxShadow: shadows.card },
   container: { borderRadius: radii.card },
-  card: { backgroundColor: colors.surface },
+  card: { borderRadius: radii.card, backgroundColor: colors.surface },
   button: {
-    width: 96,
+    width: BUTTON_WIDTH + radii.card,
+    // The fill continues under the card's rounded corners.
+    marginLeft: -radii.card,
+    paddingLeft: radii.card,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -19,6 +19,7 @@ import {
   type Coverage,
 } from './alertSync';
 import { createReminderRecords, type RemovedMosque } from './reminderRecords';
+import { cancelOtherAlerts } from './scheduleAlerts';
 
 export interface RemindersState {
   /** False until the stored reminders have been read, or the read has failed. */
@@ -136,13 +137,13 @@ export function createRemindersService(dependencies: Dependencies) {
         ),
       ),
 
+    /** Also rejects when an alert cannot be cancelled. */
     deleteAll: () =>
-      syncAfter(() =>
-        Promise.all([
-          records.reminders.clear(),
-          records.removedMosques.clear(),
-        ]),
-      ),
+      syncAfter(async () => {
+        await records.reminders.clear();
+        await records.removedMosques.clear();
+        await cancelOtherAlerts(scheduler, []);
+      }),
 
     /** Resolves to false, without an alert, when notifications are denied. */
     async sendTestAlert(): Promise<boolean> {

@@ -220,11 +220,12 @@ describe('events', () => {
     expect(await subscribeToTaps()).not.toHaveBeenCalled();
   });
 
-  test("Android's launch notification reaches the listener", async () => {
+  test("Android's launch notification reaches only the first listener", async () => {
     const { native, scheduleAlert, subscribeToTaps } = loadAdapters('android');
-    native.getInitialNotification.mockResolvedValueOnce(await scheduleAlert());
+    native.getInitialNotification.mockResolvedValue(await scheduleAlert());
 
     expect((await subscribeToTaps()).mock.calls).toEqual([['as-salam']]);
+    expect(await subscribeToTaps()).not.toHaveBeenCalled();
   });
 });
 

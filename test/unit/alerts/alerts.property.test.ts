@@ -100,6 +100,7 @@ test('no alert is wrong or repeated, and none is missed before the coverage date
       const rows = [...item.baseRows, ...item.extraRows];
       const reminder = {
         ...item.settings,
+        prayers: [...item.settings.prayers],
         id: `reminder-${index}`,
         placeId: `mosque-${index}`,
         placeName: mosque.name,

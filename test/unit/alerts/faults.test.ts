@@ -161,3 +161,11 @@ test('deleteAll removes every reminder and alert', async () => {
   expect(await phone.scheduler.listPending()).toEqual([]);
   expect(phone.storage.items.has('reminders')).toBe(false);
 });
+
+test('deleteAll rejects when an alert cannot be cancelled', async () => {
+  const phone = await createAlertDevice(buildFixedRows());
+  await phone.saveReminder();
+  jest.spyOn(phone.scheduler, 'cancel').mockRejectedValue(new Error('refused'));
+
+  await expect(phone.services.reminders.deleteAll()).rejects.toThrow('refused');
+});
