@@ -99,6 +99,19 @@ test('remembers a search whose result is opened', async () => {
   ]);
 });
 
+test('suggests only searches that have results', async () => {
+  await renderApp({
+    snapshot: buildSnapshot([buildPlace({ name: 'Biryani Point' })]),
+  });
+
+  await typeSearch('');
+
+  expect(screen.getByRole('button', { name: 'biryani' })).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: 'pastil' }),
+  ).not.toBeOnTheScreen();
+});
+
 test('closing the search returns to the whole list', async () => {
   await renderApp({ snapshot });
   await typeSearch('b');

@@ -3,6 +3,18 @@ import { splitWords } from './words';
 
 const HYPHENATED_WORD = /[^\s-]+(?:-[^\s-]+)+/g;
 const PROVINCE_FIRST_WORDS = new Set(PROVINCES.map(name => name.split(' ')[0]));
+// Most mapped mosques have no name, and are published as "Mosque in Palimbang".
+const GENERIC_NAME = /^(?:mosque|masjid)(?:$| in )/;
+const LAST_CHARACTER = '\uffff';
+
+/** The text of a place as the search index holds it. */
+export interface SearchDocument {
+  /** Empty for a generic name, so that named places rank first. */
+  name: string;
+  details: string;
+  /** Orders by name, with generic names last. */
+  sortKey: string;
+}
 
 /** Normalises text, and appends "alnoor" for each word such as "Al-Noor". */
 function normalizeText(text: string): string {
@@ -25,14 +37,9 @@ export function addCitySuffix(city: string): string {
   return needsSuffix ? `${city} City` : city;
 }
 
-/** Returns the indexed name, which is also the list's sort key. */
-export function getIndexedName(place: Place): string {
-  return normalizeText(place.name);
-}
-
-/** Returns the indexed words other than the name and the category. */
-export function getIndexedDetails(place: Place): string {
-  return normalizeText(
+export function buildSearchDocument(place: Place): SearchDocument {
+  const name = normalizeText(place.name);
+  const details = normalizeText(
     [
       addCitySuffix(place.city),
       place.province,
@@ -42,4 +49,11 @@ export function getIndexedDetails(place: Place): string {
       ...place.badges,
     ].join(' '),
   );
+  return GENERIC_NAME.test(name)
+    ? {
+        name: '',
+        details: `${name} ${details}`,
+        sortKey: LAST_CHARACTER + name,
+      }
+    : { name, details, sortKey: name };
 }

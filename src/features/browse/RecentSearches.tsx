@@ -12,11 +12,13 @@ import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../hooks/useServices';
 import { sizes, spacing } from '../../styles/tokens';
 import { useRememberSearch } from './useRememberSearch';
+import { useSuggestedSearches } from './useSuggestedSearches';
 
 export function RecentSearches() {
   const { t } = useTranslation();
   const { browse, recentSearches, reportError } = useServices();
   const searches = useStore(recentSearches.store);
+  const suggestions = useSuggestedSearches();
   const rememberSearch = useRememberSearch();
 
   useEffect(() => {
@@ -97,18 +99,16 @@ export function RecentSearches() {
           </Text>
         </View>
         <View style={styles.suggestions}>
-          {t('browse.recent.suggestions')
-            .split(',')
-            .map(text => (
-              <Button
-                key={text}
-                variant="surface"
-                icon="search"
-                isCompact
-                label={text}
-                onPress={() => runSearch(text)}
-              />
-            ))}
+          {suggestions.map(text => (
+            <Button
+              key={text}
+              variant="surface"
+              icon="search"
+              isCompact
+              label={text}
+              onPress={() => runSearch(text)}
+            />
+          ))}
         </View>
       </View>
     </ScrollView>

@@ -9,7 +9,8 @@ export const browse = {
     clear: 'Clear all',
     remove: 'Remove {{text}} from recent searches',
     suggestionTitle: 'Try a name, a dish or a town',
-    suggestions: 'biryani,pastil,mosque cebu,quiapo,hotel davao',
+    suggestions:
+      'biryani,pastil,mosque marawi,quiapo,hotel cebu,food davao,satti,makati',
   },
   province: {
     all: 'All provinces',

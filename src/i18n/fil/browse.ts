@@ -12,7 +12,8 @@ export const browse: Translation<typeof english> = {
     clear: 'Burahin lahat',
     remove: 'Alisin ang {{text}} sa mga huling hinanap',
     suggestionTitle: 'Subukan ang pangalan, ulam o bayan',
-    suggestions: 'biryani,pastil,masjid cebu,quiapo,tuluyan davao',
+    suggestions:
+      'biryani,pastil,masjid marawi,quiapo,tuluyan cebu,kainan davao,satti,makati',
   },
   province: {
     all: 'Buong bansa',

@@ -2,7 +2,8 @@ import { LISTED_PHRASES } from '../../domain/search/queryTerms';
 import { listOneEditVariants, listSplits } from '../../domain/search/typos';
 import type { SqlReader } from '../../ports/SqlDatabase';
 
-const MIN_WORD_LENGTH = 3;
+const MIN_TEXT_LENGTH = 4;
+const MIN_WORD_LENGTH = 2;
 const MAX_WORD_LENGTH = 24;
 const MIN_PREFIX_LENGTH = 5;
 const MAX_MISSPELLED_WORD_COUNT = 3;
@@ -92,6 +93,9 @@ export async function listCorrections(
   database: SqlReader,
   words: string[],
 ): Promise<string[]> {
+  if (words.join('').length < MIN_TEXT_LENGTH) {
+    return [];
+  }
   const knownWords = await findKnownWords(database, words);
   const unknownIndexes = words.flatMap((word, index) =>
     knownWords.includes(word) ? [] : [index],

@@ -1,7 +1,7 @@
 import { getUnitVector } from '../../domain/distance';
 import {
-  getIndexedDetails,
-  getIndexedName,
+  buildSearchDocument,
+  type SearchDocument,
 } from '../../domain/search/searchDocument';
 import { BADGES, type Badge, type Place } from '../../domain/types';
 import type { SqlCommand } from '../../ports/SqlDatabase';
@@ -61,9 +61,8 @@ const FINISH_STATEMENTS = [
   'DROP TABLE temp.search_vocabulary',
 ];
 
-interface SortablePlace {
+interface IndexedPlace extends SearchDocument {
   place: Place;
-  indexedName: string;
 }
 
 export function getBadgeMask(badges: readonly Badge[]): number {
@@ -71,21 +70,22 @@ export function getBadgeMask(badges: readonly Badge[]): number {
   return badges.reduce((mask, badge) => mask | BADGE_MASKS[badge], 0);
 }
 
-function createSortablePlace(place: Place): SortablePlace {
+function createIndexedPlace(place: Place): IndexedPlace {
   // A badge added by a later server has no label in this release.
   const badges = place.badges.filter(badge => BADGES.includes(badge));
-  return { place: { ...place, badges }, indexedName: getIndexedName(place) };
+  const supportedPlace = { ...place, badges };
+  return { place: supportedPlace, ...buildSearchDocument(supportedPlace) };
 }
 
-function compareNames(first: SortablePlace, second: SortablePlace): number {
-  if (first.indexedName === second.indexedName) {
+function compareSortKeys(first: IndexedPlace, second: IndexedPlace): number {
+  if (first.sortKey === second.sortKey) {
     return 0;
   }
-  return first.indexedName < second.indexedName ? -1 : 1;
+  return first.sortKey < second.sortKey ? -1 : 1;
 }
 
 function buildChunkCommands(
-  chunk: SortablePlace[],
+  chunk: IndexedPlace[],
   startIndex: number,
   hoursIdsByText: Map<string | undefined, number>,
 ): SqlCommand[] {
@@ -132,11 +132,11 @@ function buildChunkCommands(
     buildInsertCommand(
       'place_search',
       ['rowid', 'name', 'category', 'details'],
-      chunk.map(({ place, indexedName }, index) => [
+      chunk.map(({ place, name, details }, index) => [
         startIndex + index,
-        indexedName,
+        name,
         place.category,
-        getIndexedDetails(place),
+        details,
       ]),
     ),
   ];
@@ -146,17 +146,17 @@ function buildChunkCommands(
 export async function buildPlaceCommands(
   places: Place[],
 ): Promise<SqlCommand[]> {
-  const sortablePlaces = await mapChunks(places, chunk =>
-    chunk.map(createSortablePlace),
+  const indexedPlaces = await mapChunks(places, chunk =>
+    chunk.map(createIndexedPlace),
   );
-  sortablePlaces.sort(compareNames);
+  indexedPlaces.sort(compareSortKeys);
   const { hoursIdsByText, commands: hoursCommands } = await buildOpeningPeriods(
     places,
   );
   return [
     ...RESET_STATEMENTS.map(sql => ({ sql })),
     ...hoursCommands,
-    ...(await mapChunks(sortablePlaces, (chunk, startIndex) =>
+    ...(await mapChunks(indexedPlaces, (chunk, startIndex) =>
       buildChunkCommands(chunk, startIndex, hoursIdsByText),
     )),
     ...FINISH_STATEMENTS.map(sql => ({ sql })),

@@ -10,7 +10,7 @@ const INITIAL_SCHEMA = [
     downloaded_at TEXT NOT NULL,
     checked_at INTEGER NOT NULL
   ) STRICT`,
-  // sort_index is the rank in name order, and the key of a place in every table.
+  // sort_index is the rank in list order, and the key of a place in every table.
   `CREATE TABLE place_documents (
     sort_index INTEGER PRIMARY KEY,
     document TEXT NOT NULL CHECK (

@@ -7,7 +7,7 @@ import {
   buildPlace,
   buildSnapshot,
 } from '../../factories/directory';
-import { setUpDirectory } from './setUpDirectory';
+import { listAllPlaces, setUpDirectory } from './setUpDirectory';
 
 const CEBU = { city: 'Cebu City', province: 'Cebu' } as const;
 
@@ -243,6 +243,22 @@ test('no text makes a query throw, and the count agrees with the rows', async ()
     { seed: 20270115, numRuns: 500 },
   );
 });
+
+test.each(['', 'mosque', 'palimbang'])(
+  '"%s" lists a named mosque before an unnamed one',
+  async text => {
+    const unnamed = buildMosque({
+      name: 'Mosque in Palimbang',
+      city: 'Palimbang',
+    });
+    const named = buildMosque({ name: 'Salam Mosque', city: 'Palimbang' });
+    const directory = await setUpDirectory(buildSnapshot([unnamed, named]));
+    expect(await listAllPlaces(directory.repository, text)).toEqual([
+      named,
+      unnamed,
+    ]);
+  },
+);
 
 test('pages of a ranked search hold each match once, in order', async () => {
   const pagedPlaces: Place[] = [];
