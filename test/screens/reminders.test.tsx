@@ -7,6 +7,7 @@ import { advanceTimers, launchApp, renderApp } from '../helpers/renderApp';
 import { parseManilaTime } from '../helpers/time';
 
 const ROW_NAME = /^Masjid As-Salam, Today/;
+const januaryRows = buildDatedRows().filter(row => row.validFrom < '2027-02');
 
 async function openReminders(rows = buildFixedRows({ isha: '19:30' })) {
   const app = await openMosque(rows);
@@ -101,7 +102,7 @@ test('Undo restores a deleted reminder and its alerts', async () => {
 });
 
 test('the coverage date of dated times is that of the last alert', async () => {
-  const { device } = await openReminders(buildDatedRows());
+  const { device } = await openReminders(januaryRows);
 
   expect(
     screen.getByText('Alerts are set until 23 Jan 2027, 5:45 PM'),
@@ -112,7 +113,7 @@ test('the coverage date of dated times is that of the last alert', async () => {
 });
 
 test('returning to the foreground extends the coverage date', async () => {
-  const { device, enterForeground } = await openReminders(buildDatedRows());
+  const { device, enterForeground } = await openReminders(januaryRows);
   device.clock.setTime(parseManilaTime('2027-01-16 18:42'));
 
   await enterForeground();
