@@ -95,7 +95,7 @@ export const settings = {
     summary: 'No account, no sign-up, no ads and no tracking.',
     location: {
       title: 'Your location',
-      text: 'The app reads your position only when you ask for places near you. Distances are worked out on this phone. Your position is never saved or sent.',
+      text: 'The app reads your position only while “Near me” is on. Distances are worked out on this phone. Your position is never saved or sent.',
     },
     stored: {
       title: 'Kept on this phone',

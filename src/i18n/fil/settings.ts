@@ -98,7 +98,7 @@ export const settings: Translation<typeof english> = {
     summary: 'Walang account, sign-up, ads o tracking.',
     location: {
       title: 'Ang lokasyon mo',
-      text: 'Kinukuha lang ng app ang lokasyon mo kapag naghanap ka ng malapit sa iyo. Sa teleponong ito kinukuwenta ang layo. Hindi kailanman sine-save o ipinapadala ang lokasyon mo.',
+      text: 'Kinukuha lang ng app ang lokasyon mo habang naka-on ang paghahanap ng malapit sa iyo. Sa teleponong ito kinukuwenta ang layo. Hindi kailanman sine-save o ipinapadala ang lokasyon mo.',
     },
     stored: {
       title: 'Nakatago sa teleponong ito',
