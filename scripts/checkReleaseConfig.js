@@ -4,6 +4,7 @@ const { existsSync, readFileSync } = require('node:fs');
 const path = require('node:path');
 const { parseEnv } = require('node:util');
 
+/** @param {string} filePath */
 function findConfigError(filePath) {
   if (!existsSync(filePath)) {
     return 'the file does not exist; see .env.example';

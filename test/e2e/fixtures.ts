@@ -21,7 +21,6 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   // Playwright requires the first parameter to be an object pattern.
-  // eslint-disable-next-line no-empty-pattern
   async databaseUrl({}, provide) {
     const name = `gabay_e2e_${randomBytes(8).toString('hex')}`;
     const databaseUrl = replaceDatabaseName(await findTestServer(), name);
