@@ -5,6 +5,7 @@ import type { Camera, Size } from '../domain/map/projection';
 /** `style` leaves nothing to draw on; `tiles` leaves gaps in the base map. */
 export type MapLoadFailure = 'style' | 'tiles';
 
+/** Keep the callbacks stable: a new one can make a view resend all `points`. */
 export interface MapViewProps {
   size: Size;
   /** Clustered again only when the array's identity changes. */

@@ -24,7 +24,7 @@ function scrollToCenter(locator: Locator) {
 
 async function showMiniMap({ page, navigate }: SceneContext, placeId: string) {
   await navigate('PlaceDetail', { placeId });
-  await scrollToCenter(page.getByRole('figure'));
+  await scrollToCenter(page.getByTestId('map-frame').last());
 }
 
 async function openPinPicker(context: SceneContext, province: string) {
@@ -74,7 +74,7 @@ export const scenes: Scene[] = [
           ...fakes.api.snapshot,
           meta: { ...meta, version: meta.version + 1 },
           places: places.map(place =>
-            place.city === 'Manila'
+            place.province === 'Metro Manila'
               ? { ...place, lat: 14.6, lng: 120.98 }
               : place,
           ),
@@ -82,7 +82,7 @@ export const scenes: Scene[] = [
         await services.directory.checkForUpdate({ force: true });
       });
       await searchOnMap(context, 'manila');
-      await pressButton(context, context.t('map.cluster', { count: 3 }));
+      await pressButton(context, context.t('map.cluster', { count: 6 }));
     },
   },
   { name: 'mini-map-coast', prepare: context => showMiniMap(context, 'ranao') },
@@ -98,7 +98,7 @@ export const scenes: Scene[] = [
       const { page, t } = context;
       await openPinPicker(context, 'Cebu');
       await pressButton(context, t('map.pin.confirm'));
-      await scrollToCenter(page.getByRole('figure'));
+      await scrollToCenter(page.getByTestId('map-frame').last());
     },
   },
   { name: 'offline-maps', prepare: openOfflineMaps },

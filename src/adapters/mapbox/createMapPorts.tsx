@@ -11,6 +11,19 @@ interface MapPorts {
   offlinePackManager: OfflinePackManager | undefined;
 }
 
+/** Returns a function that starts Mapbox once, or again after a failure. */
+function createInitializer(token: string): () => Promise<void> {
+  let initialization: Promise<void> | undefined;
+  return () =>
+    // On Android, setTelemetryEnabled throws unless the token is set first.
+    (initialization ??= Mapbox.setAccessToken(token)
+      .then(() => Mapbox.setTelemetryEnabled(false))
+      .catch(error => {
+        initialization = undefined;
+        throw error;
+      }));
+}
+
 /** Mapbox is not started until the first map or pack, and never without a token. */
 export function createMapPorts(accessToken: string | undefined): MapPorts {
   const token = accessToken?.trim();
@@ -18,14 +31,7 @@ export function createMapPorts(accessToken: string | undefined): MapPorts {
     return { MapView: OfflineMapView, offlinePackManager: undefined };
   }
 
-  let initialization: Promise<void> | undefined;
-  function initializeMapbox(): Promise<void> {
-    // On Android, setTelemetryEnabled throws unless the token is set first.
-    initialization ??= Mapbox.setAccessToken(token ?? null).then(() =>
-      Mapbox.setTelemetryEnabled(false),
-    );
-    return initialization;
-  }
+  const initializeMapbox = createInitializer(token);
 
   function InitializedMapView(props: MapViewProps) {
     const { onLoadFailure } = props;

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MapPoint } from '../../domain/map/MapPoint';
 import { createThemedStyles } from '../../styles/theme';
 import { radii } from '../../styles/tokens';
@@ -27,13 +27,14 @@ export function MiniMap({ place }: Props) {
     [lat, lng],
   );
   return (
-    <View
-      testID="map-frame"
-      role="figure"
-      aria-label={t('map.miniMap', { name: place.name })}
-      onLayout={onLayout}
-      style={styles.frame}
-    >
+    <View testID="map-frame" onLayout={onLayout} style={styles.frame}>
+      {/* A sibling, so that the provider's attribution button stays reachable. */}
+      <View
+        accessible
+        role="img"
+        aria-label={t('map.miniMap', { name: place.name })}
+        style={StyleSheet.absoluteFill}
+      />
       {size && (
         <MapCanvas
           size={size}

@@ -1,7 +1,12 @@
-import { useMemo, useState } from 'react';
-import { panCamera } from '../../domain/map/camera';
+import { useCallback, useMemo, useState } from 'react';
+import { fitPositions, panCamera } from '../../domain/map/camera';
 import type { MapPoint } from '../../domain/map/MapPoint';
-import { toScreenPoint, type Size } from '../../domain/map/projection';
+import {
+  toScreenPoint,
+  type Camera,
+  type Size,
+  type Viewport,
+} from '../../domain/map/projection';
 import { radii } from '../../styles/tokens';
 import { MapCanvas } from './MapCanvas';
 import { MiniCards } from './MiniCards';
@@ -22,6 +27,21 @@ function findPoints(points: MapPoint[], ids: string[]): MapPoint[] {
   return ids.length === 0 ? [] : points.filter(({ id }) => idSet.has(id));
 }
 
+/** Returns undefined when the mini cards will not cover `selection`. */
+function panAboveMiniCards(
+  selection: MapPoint[],
+  viewport: Viewport,
+): Camera | undefined {
+  const [point] = selection;
+  const { height } = viewport.size;
+  const clearance = selection.length > 1 ? height : MINI_CARD_CLEARANCE;
+  const lowestY = Math.max(height - clearance, height / 3);
+  const overlap = point ? toScreenPoint(point, viewport).y - lowestY : 0;
+  return overlap > 0
+    ? panCamera(viewport.camera, { x: 0, y: -overlap })
+    : undefined;
+}
+
 /** Browse's map, whose top lies under the rounded corners of the header. */
 export function PlacesMap({ points, filterKey, size }: Props) {
   const { camera, setCamera } = useFittedCamera(points, size);
@@ -37,21 +57,20 @@ export function PlacesMap({ points, filterKey, size }: Props) {
     [points, selectedIds],
   );
 
-  function selectPoints(ids: string[]) {
-    setSelectedIds(ids);
-    const [point] = findPoints(points, ids);
-    if (point) {
-      const { y } = toScreenPoint(point, { camera, size });
-      const clearY = Math.max(
-        size.height - MINI_CARD_CLEARANCE,
-        size.height / 3,
+  const selectPoints = useCallback(
+    (ids: string[]) => {
+      setSelectedIds(ids);
+      const selection = findPoints(points, ids);
+      setCamera(
+        movedCamera =>
+          panAboveMiniCards(selection, {
+            camera: movedCamera ?? fitPositions(points, size),
+            size,
+          }) ?? movedCamera,
       );
-      const lowestY = ids.length > 1 ? size.height / 3 : clearY;
-      if (y > lowestY) {
-        setCamera(panCamera(camera, { x: 0, y: lowestY - y }));
-      }
-    }
-  }
+    },
+    [points, size, setCamera],
+  );
 
   return (
     <>

@@ -1,5 +1,4 @@
 export const map = {
-  title: 'Map',
   loading: 'Loading the map',
   loadFailed: 'Couldn’t show the map',
   tilesUnavailable: 'Map tiles unavailable offline',

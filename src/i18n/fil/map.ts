@@ -2,7 +2,6 @@ import type { map as english } from '../en/map';
 import type { Translation } from '../Translation';
 
 export const map: Translation<typeof english> = {
-  title: 'Mapa',
   loading: 'Nilo-load ang mapa',
   loadFailed: 'Hindi maipakita ang mapa',
   tilesUnavailable: 'Walang map tiles kapag offline',

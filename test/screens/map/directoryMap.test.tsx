@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   getVisibleBounds,
   isWithinBounds,
+  toScreenPoint,
 } from '../../../src/domain/map/projection';
 import { buildSnapshot } from '../../factories/directory';
 import { MAP_SIZE } from '../../helpers/map';
@@ -68,6 +69,28 @@ it('closes the mini card when the filters change', async () => {
   await chooseCategory('Food');
 
   expect(screen.queryByTestId('place-row')).toBeNull();
+});
+
+it('pans a pressed pin out from under its mini card', async () => {
+  const { device } = await openMap();
+
+  await pressButton(MARAWI_MOSQUE.name);
+
+  const viewport = { camera: device.map.props!.camera, size: MAP_SIZE };
+  expect(toScreenPoint(MARAWI_MOSQUE, viewport).y).toBeCloseTo(
+    MAP_SIZE.height - 170,
+  );
+});
+
+it('keeps the points and callbacks of the map view while the camera moves', async () => {
+  const { device } = await openMap();
+  const { points, onSelect, onCameraChange } = device.map.props!;
+
+  await pressButton('Zoom in');
+
+  expect(device.map.props?.points).toBe(points);
+  expect(device.map.props?.onSelect).toBe(onSelect);
+  expect(device.map.props?.onCameraChange).toBe(onCameraChange);
 });
 
 it('does not move the camera for Near me', async () => {

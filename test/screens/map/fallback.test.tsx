@@ -130,7 +130,7 @@ it('names the town in a mini map without tiles', async () => {
   await navigate('PlaceDetail', { placeId: CEBU_INN.id });
   await layOutMaps();
 
-  const miniMap = within(screen.getByLabelText('Map showing Sugbo Inn'));
+  const miniMap = within(screen.getByTestId('map-frame'));
   expect(
     miniMap.getByText('Cebu City', { includeHiddenElements: true }),
   ).toBeOnTheScreen();

@@ -107,6 +107,15 @@ describe('initialisation', () => {
     ]);
   });
 
+  it('starts again after a failed start', async () => {
+    jest
+      .mocked(Mapbox.setAccessToken)
+      .mockRejectedValueOnce(new Error('Refused'));
+    const { update } = await renderMap();
+    await act(async () => update({ onLoadFailure: jest.fn() }));
+    expect(screen.getByTestId('MapView')).toBeOnTheScreen();
+  });
+
   it('reports a failed start as a style failure', async () => {
     jest.mocked(Mapbox.setAccessToken).mockRejectedValue(new Error('Refused'));
     const { onLoadFailure } = await renderMap();

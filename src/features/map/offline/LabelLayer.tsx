@@ -11,10 +11,11 @@ interface Props {
 
 export const LabelLayer = memo(function Labels({ labels, layerScale }: Props) {
   return (
-    <View aria-hidden style={styles.layer}>
+    <View style={styles.layer}>
       {labels.map(({ key, kind, text, box, anchor }) => (
         <Anchor key={key} point={anchor} layerScale={layerScale}>
           <Text
+            aria-hidden
             variant="badge"
             color={kind === 'town' ? 'secondaryText' : 'text'}
             align="center"

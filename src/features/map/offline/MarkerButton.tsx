@@ -45,6 +45,7 @@ export const MarkerButton = memo(function Button({
     >
       <View style={styles.cluster}>
         <Text
+          aria-hidden
           variant={marker.countText.length > 2 ? 'badge' : 'label'}
           allowFontScaling={false}
         >
