@@ -42,8 +42,9 @@ func parseDelimited(content []byte, options Options, diagnostics *diagnostic.Lis
 		return nil, err
 	}
 	headerIndex, _ := findHeader(rows, options)
-	table := newTable(rows[headerIndex:], options, diagnostics)
-	columnCount := len(rows[headerIndex].cells)
+	rows = joinSubheader(rows[headerIndex:], options)
+	table := newTable(rows, options, diagnostics)
+	columnCount := len(rows[0].cells)
 	for _, row := range table.Rows {
 		if len(row.cells) > columnCount {
 			diagnostics.AddError(diagnostic.Position{Row: row.Number},

@@ -1,8 +1,10 @@
 package table
 
 import (
+	"cmp"
 	"slices"
 	"strconv"
+	"strings"
 
 	"gabayhalal/server/internal/importer/diagnostic"
 )
@@ -11,12 +13,38 @@ import (
 // headers, and their count. The count is 0 when no row qualifies.
 func findHeader(rows []Row, options Options) (headerIndex, columnCount int) {
 	for index, row := range rows[:min(len(rows), headerSearchRowCount)] {
-		recognized := slices.DeleteFunc(options.ResolveHeaders(row.cells), func(column string) bool { return column == "" })
-		if len(recognized) >= minHeaderColumnCount && len(recognized) > columnCount {
-			headerIndex, columnCount = index, len(recognized)
+		if count := countRecognized(row.cells, options); count >= minHeaderColumnCount && count > columnCount {
+			headerIndex, columnCount = index, count
 		}
 	}
 	return headerIndex, columnCount
+}
+
+func countRecognized(headers []string, options Options) int {
+	return len(slices.DeleteFunc(options.ResolveHeaders(headers), func(column string) bool { return column == "" }))
+}
+
+// joinSubheader joins the header rows[0] with rows[1] when that names more
+// columns, as with "Fajr" above "Adhan" and "Iqamah".
+func joinSubheader(rows []Row, options Options) []Row {
+	if len(rows) < 2 {
+		return rows
+	}
+	header, subheader := rows[0].cells, rows[1].cells
+	joined := make([]string, max(len(header), len(subheader)))
+	copy(joined, header)
+	var group string
+	for index, cell := range subheader {
+		group = cmp.Or(joined[index], group)
+		if cell != "" {
+			joined[index] = strings.TrimSpace(group + " " + cell)
+		}
+	}
+	if countRecognized(joined, options) <= countRecognized(header, options) {
+		return rows
+	}
+	rows[1].cells = joined
+	return rows[1:]
 }
 
 // newTable builds a table whose header is rows[0].

@@ -114,11 +114,15 @@ func appendRow(rows []Row, number int, cells []string) ([]Row, error) {
 	case cellCount == 0:
 		return rows, nil
 	case cellCount > maxColumnCount:
-		return nil, fmt.Errorf("row %d exceeds the limit of %d columns", number, maxColumnCount)
+		return nil, newColumnLimitError(number)
 	case len(rows) >= input.MaxRowCount+headerSearchRowCount:
 		return nil, input.ErrTooManyRows
 	}
 	return append(rows, Row{Number: number, cells: slices.Clone(cells[:cellCount])}), nil
+}
+
+func newColumnLimitError(rowNumber int) error {
+	return fmt.Errorf("row %d exceeds the limit of %d columns", rowNumber, maxColumnCount)
 }
 
 func trimCell(cell string) string {

@@ -3,7 +3,6 @@ package table
 import (
 	"archive/zip"
 	"bytes"
-	"errors"
 	"fmt"
 	"regexp"
 	"slices"
@@ -15,15 +14,12 @@ import (
 	"gabayhalal/server/internal/importer/input"
 )
 
-// Reading merged ranges loads the whole worksheet. They occur in timetables
-// laid out for print, which are short.
-const maxMergedSheetRowCount = 2000
-
 // exponentNumber matches how some programs store a long number, such as a phone.
 var exponentNumber = regexp.MustCompile(`^\d\.\d+E[+-]?\d{1,2}$`)
 
 func parseWorkbook(content []byte, options Options, diagnostics *diagnostic.List) (*Table, error) {
-	if err := checkExpandedSize(content); err != nil {
+	archive, err := openArchive(content)
+	if err != nil {
 		return nil, err
 	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content),
@@ -33,7 +29,7 @@ func parseWorkbook(content []byte, options Options, diagnostics *diagnostic.List
 	}
 	defer func() { _ = workbook.Close() }()
 
-	rows, err := readTableSheet(workbook, options)
+	rows, err := readTableSheet(workbook, archive, options)
 	if err != nil {
 		return nil, err
 	}
@@ -53,23 +49,9 @@ func parseWorkbook(content []byte, options Options, diagnostics *diagnostic.List
 	return table, nil
 }
 
-func checkExpandedSize(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return fmt.Errorf("the file is not an XLSX workbook, or has a password: %w", err)
-	}
-	var byteCount uint64
-	for _, file := range archive.File {
-		if byteCount += min(file.UncompressedSize64, input.MaxBytes+1); byteCount > input.MaxBytes {
-			return fmt.Errorf("when decompressed, %w", input.ErrTooLarge)
-		}
-	}
-	return nil
-}
-
 // readTableSheet returns the rows, from the header on, of options.Sheet or of
 // the only visible sheet that has a header.
-func readTableSheet(workbook *excelize.File, options Options) ([]Row, error) {
+func readTableSheet(workbook *excelize.File, archive *zip.Reader, options Options) ([]Row, error) {
 	sheets := []string{options.Sheet}
 	if options.Sheet == "" {
 		sheets = slices.DeleteFunc(workbook.GetSheetList(), func(sheet string) bool {
@@ -80,6 +62,13 @@ func readTableSheet(workbook *excelize.File, options Options) ([]Row, error) {
 	var tableRows []Row
 	var tableSheet string
 	for _, sheet := range sheets {
+		sheetXML, err := readSheetXML(archive, sheet)
+		if err != nil {
+			return nil, err
+		}
+		if countValueRows(sheetXML) > input.MaxRowCount+headerSearchRowCount {
+			return nil, input.ErrTooManyRows
+		}
 		rows, err := readSheet(workbook, sheet)
 		if err != nil {
 			return nil, err
@@ -91,15 +80,15 @@ func readTableSheet(workbook *excelize.File, options Options) ([]Row, error) {
 		if tableRows != nil {
 			return nil, fmt.Errorf("the sheets %q and %q both hold a table; choose one with --sheet", tableSheet, sheet)
 		}
-		tableRows, tableSheet = rows[headerIndex:], sheet
+		tableRows, tableSheet = joinSubheader(rows[headerIndex:], options), sheet
+		if err := fillMergedCells(sheetXML, tableRows[1:]); err != nil {
+			return nil, err
+		}
 	}
 	if tableRows == nil {
 		return nil, errNoHeader
 	}
-	if len(tableRows) > maxMergedSheetRowCount {
-		return tableRows, nil
-	}
-	return tableRows, fillMergedCells(workbook, tableSheet, tableRows[1:])
+	return tableRows, nil
 }
 
 func readSheet(workbook *excelize.File, sheet string) ([]Row, error) {
@@ -115,6 +104,9 @@ func readSheet(workbook *excelize.File, sheet string) ([]Row, error) {
 		cells, err := iterator.Columns(excelize.Options{RawCellValue: true})
 		if err != nil {
 			return nil, err
+		}
+		if len(cells) > maxColumnCount {
+			return nil, newColumnLimitError(number)
 		}
 		for index, cell := range cells {
 			cells[index] = expandExponent(cell)
@@ -135,29 +127,4 @@ func expandExponent(cell string) string {
 		return cell
 	}
 	return strconv.FormatFloat(number, 'f', -1, 64)
-}
-
-// fillMergedCells copies the value of a vertically merged range to each of its rows.
-func fillMergedCells(workbook *excelize.File, sheet string, rows []Row) error {
-	ranges, err := workbook.GetMergeCells(sheet, true)
-	if err != nil {
-		return err
-	}
-	for _, merged := range ranges {
-		column, firstNumber, startErr := excelize.CellNameToCoordinates(merged.GetStartAxis())
-		_, lastNumber, endErr := excelize.CellNameToCoordinates(merged.GetEndAxis())
-		if err := errors.Join(startErr, endErr); err != nil {
-			return err
-		}
-		first := slices.IndexFunc(rows, func(row Row) bool { return row.Number == firstNumber })
-		if first < 0 || len(rows[first].cells) < column {
-			continue
-		}
-		for index := first + 1; index < len(rows) && rows[index].Number <= lastNumber; index++ {
-			row := &rows[index]
-			row.cells = append(row.cells, make([]string, max(0, column-len(row.cells)))...)
-			row.cells[column-1] = rows[first].cells[column-1]
-		}
-	}
-	return nil
 }

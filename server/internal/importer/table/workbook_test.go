@@ -101,3 +101,14 @@ func TestReadRefusesAWorkbookThatExpandsPastTheSizeLimit(t *testing.T) {
 
 	assert.ErrorIs(t, getReadError(writeFile(t, "places.xlsx", content.String())), input.ErrTooLarge)
 }
+
+func TestReadRefusesACellPastTheColumnLimit(t *testing.T) {
+	workbook := excelize.NewFile()
+	addSheet(t, workbook, firstSheet, []any{"name", "city"})
+	require.NoError(t, workbook.SetCellStr(firstSheet, "XFD2", " "))
+	assert.EqualError(t, getReadError(saveWorkbook(t, workbook)), "row 2 exceeds the limit of 256 columns")
+}
+
+func TestCountValueRowsIgnoresRowsThatOnlyHaveFormatting(t *testing.T) {
+	assert.Equal(t, 2, countValueRows([]byte(`<row><c><v>1</v></c></row><row><c s="1"/></row><row><c><is><t>a</t></is></c></row>`)))
+}

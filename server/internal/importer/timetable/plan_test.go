@@ -111,6 +111,11 @@ func TestACalendarCollapsesRunsOfEqualTimes(t *testing.T) {
 			"2027-01-11,5:05,5:20,+5", "2027-01-12,5:06,5:20,+5", `2027-01-13,5:07,5:25,""""`))
 }
 
+func TestACalendarMayHaveATwoRowHeader(t *testing.T) {
+	assert.Equal(t, []string{"fajr 05:20 01-11..01-11", "isha 19:30 01-11..01-11"},
+		newMosque(t).requireImport("Date,Fajr,,Sunrise,Isha,", ",Begins,Iqamah,,Adhan,Iqamah", "2027-01-11,5:05,5:20,6:20,7:00,7:30"))
+}
+
 func TestARunEndsAtAMissingDate(t *testing.T) {
 	assert.Equal(t, []string{"isha 19:30 01-11..01-11", "isha 19:30 01-13..01-13"},
 		newMosque(t).requireImport("Date,Isha", "2027-01-13,7:30", "2027-01-11,7:30"))
