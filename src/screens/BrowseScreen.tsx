@@ -6,6 +6,7 @@ import { BrowseSearchBar } from '../features/browse/BrowseSearchBar';
 import { DownloadPrompt } from '../features/browse/DownloadPrompt';
 import { RecentSearches } from '../features/browse/RecentSearches';
 import { useServices } from '../hooks/useServices';
+import { shouldShowRecentSearches } from '../services/browseService';
 import { createThemedStyles } from '../styles/theme';
 import { spacing } from '../styles/tokens';
 
@@ -14,11 +15,7 @@ export function BrowseScreen() {
   const insets = useSafeAreaInsets();
   const { browse, directory } = useServices();
   const status = useStore(directory.store, state => state.status);
-  const showsRecentSearches = useStore(
-    browse.store,
-    ({ inputText, searchText, isTyping }) =>
-      searchText === '' && (isTyping || inputText !== ''),
-  );
+  const showsRecentSearches = useStore(browse.store, shouldShowRecentSearches);
 
   if (status === 'empty') {
     return <DownloadPrompt />;

@@ -52,6 +52,17 @@ function isSearchable(text: string): boolean {
   return text.trim().length >= MIN_SEARCH_LENGTH;
 }
 
+/** While typing, recent searches stay until the first results replace them. */
+export function shouldShowRecentSearches({
+  inputText,
+  searchText,
+  isTyping,
+}: BrowseState): boolean {
+  return isTyping
+    ? searchText === ''
+    : inputText !== '' && !isSearchable(inputText);
+}
+
 /** Holds the Browse tab's search text and filters, in memory only. */
 export function createBrowseService(): BrowseService {
   const store = createStore<BrowseState>(() => ({

@@ -11,6 +11,7 @@ const LAST_CHARACTER = '\uffff';
 export interface SearchDocument {
   /** Empty for a generic name, so that named places rank first. */
   name: string;
+  genericName: string;
   details: string;
   /** Orders by name, with generic names last. */
   sortKey: string;
@@ -50,10 +51,6 @@ export function buildSearchDocument(place: Place): SearchDocument {
     ].join(' '),
   );
   return GENERIC_NAME.test(name)
-    ? {
-        name: '',
-        details: `${name} ${details}`,
-        sortKey: LAST_CHARACTER + name,
-      }
-    : { name, details, sortKey: name };
+    ? { name: '', genericName: name, details, sortKey: LAST_CHARACTER + name }
+    : { name, genericName: '', details, sortKey: name };
 }

@@ -34,7 +34,7 @@ export function ActionRow({ onProvincePress, onNearMePress }: Props) {
         onPress={onProvincePress}
         style={[styles.pill, styles.province]}
       >
-        <Text variant="label" numberOfLines={1} style={styles.provinceLabel}>
+        <Text variant="label" numberOfLines={2} style={styles.provinceLabel}>
           {province}
         </Text>
         <Icon name="chevron-down" size={16} />
@@ -93,7 +93,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   // It takes the free width, and a line of its own where less than this is left.
   province: { flexGrow: 100, flexBasis: 120 },
-  provinceLabel: { flex: 1, paddingLeft: spacing.xs },
+  // Two lines fit in the pill, so "del Norte" and "del Sur" are never cut off.
+  provinceLabel: { flex: 1, paddingLeft: spacing.xs, lineHeight: 17 },
   highlighted: { backgroundColor: colors.highlight },
   spinner: { width: 16 },
 }));

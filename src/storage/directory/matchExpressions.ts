@@ -42,8 +42,9 @@ export function buildMatchExpressions(words: string[]): MatchExpressions {
   const prefixed = terms.map(term => formatTerm(term, true)).join(' AND ');
   const all =
     words.length === 2 ? `(${prefixed}) OR "${words.join('')}"*` : prefixed;
-  const nameStart = `name:^"${words.join(' ')}"${
-    lastTerm?.isListed ? '' : '*'
-  }`;
+  // A generic name ranks first only once its town is typed: "mosque in pal".
+  const nameColumns = words.length > 2 ? '{name generic_name}' : 'name';
+  const prefixMark = lastTerm?.isListed ? '' : '*';
+  const nameStart = `${nameColumns}:^"${words.join(' ')}"${prefixMark}`;
   return { nameStart, name: `name:(${exact})`, exact, all };
 }

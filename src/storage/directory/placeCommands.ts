@@ -48,7 +48,7 @@ const RESET_STATEMENTS = [
   'DROP TABLE IF EXISTS search_words',
   // The text is normalised already, so the tokenizer only has to split it.
   `CREATE VIRTUAL TABLE place_search USING fts5(
-    name, category, details,
+    name, generic_name, category, details,
     content = '', columnsize = 0, tokenize = 'ascii', prefix = '1 2 3'
   )`,
   'CREATE TABLE search_words (word TEXT PRIMARY KEY, place_count INTEGER) WITHOUT ROWID',
@@ -131,10 +131,11 @@ function buildChunkCommands(
     ),
     buildInsertCommand(
       'place_search',
-      ['rowid', 'name', 'category', 'details'],
-      chunk.map(({ place, name, details }, index) => [
+      ['rowid', 'name', 'generic_name', 'category', 'details'],
+      chunk.map(({ place, name, genericName, details }, index) => [
         startIndex + index,
         name,
+        genericName,
         place.category,
         details,
       ]),

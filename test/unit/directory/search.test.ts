@@ -260,6 +260,18 @@ test.each(['', 'mosque', 'palimbang'])(
   },
 );
 
+test('a generic name that is typed out ranks first', async () => {
+  const unnamed = buildMosque({
+    name: 'Mosque in Palimbang',
+    city: 'Palimbang',
+  });
+  const named = buildMosque({ name: 'Salam Mosque', city: 'Palimbang' });
+  const directory = await setUpDirectory(buildSnapshot([unnamed, named]));
+  expect(
+    await listAllPlaces(directory.repository, 'mosque in palimbang'),
+  ).toEqual([unnamed, named]);
+});
+
 test('pages of a ranked search hold each match once, in order', async () => {
   const pagedPlaces: Place[] = [];
   for (let offset = 0; offset < 6; offset += 2) {
