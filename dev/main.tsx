@@ -8,6 +8,10 @@ const MIN_WORKBENCH_WIDTH = 780;
 
 const root = createRoot(document.getElementById('root')!);
 
+// A phone has its fonts installed, but a browser fetches each on first use,
+// which may be after it has gone offline.
+document.fonts.forEach(font => font.load());
+
 // The workbench loads this page again in its phone-sized frame.
 if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
   root.render(<Workbench />);

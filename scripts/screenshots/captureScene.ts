@@ -27,6 +27,7 @@ async function openPage(browser: Browser, variant: Variant): Promise<Page> {
     deviceScaleFactor: 2,
     colorScheme: variant.theme,
     locale: variant.language,
+    timezoneId: 'Asia/Manila',
     hasTouch: true,
     reducedMotion: 'reduce',
   });

@@ -58,6 +58,8 @@ export async function launchApp<Device extends Ports>(device: Device) {
 
 /** Starts the app on Browse, on a device that has downloaded the directory. */
 export async function renderApp(options?: DeviceOptions) {
+  // The import yields through timers, which an earlier launch may have faked.
+  jest.useRealTimers();
   const device = createTestDevice(options);
   const { directory, preferences } = createServices(device);
   await preferences.completeOnboarding();
