@@ -32,7 +32,7 @@ export function PlaceRow({ place, onPress, style }: Props) {
       <CategoryTile category={place.category} size={TILE_SIZE} />
       <View style={styles.content}>
         <View style={styles.titleRow}>
-          <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+          <Text variant="rowTitle" numberOfLines={3} style={styles.name}>
             {place.name}
           </Text>
           {distanceText && (

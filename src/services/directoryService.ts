@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DirectoryMeta } from '../domain/directory';
+import type { Snapshot } from '../domain/types';
 import type { Clock } from '../ports/Clock';
 import type { ErrorReporter } from '../ports/ErrorReporter';
 import type { NetworkMonitor } from '../ports/NetworkMonitor';
@@ -111,6 +112,19 @@ export function createDirectoryService({
     return opening;
   }
 
+  async function importSnapshot(snapshot: Snapshot): Promise<void> {
+    try {
+      await replaceSnapshot(database, snapshot, clock.now());
+    } catch (error) {
+      reportError(error);
+      if (!isCorruptionError(error)) {
+        throw error;
+      }
+      await discardFile();
+      await replaceSnapshot(database, snapshot, clock.now());
+    }
+  }
+
   async function updateDirectory(): Promise<UpdateOutcome> {
     if (!(await network.isOnline())) {
       return 'offline';
@@ -123,15 +137,7 @@ export function createDirectoryService({
       await writeCheckTime(database, clock.now());
       return 'up_to_date';
     }
-    await replaceSnapshot(database, snapshot, clock.now()).catch(
-      async error => {
-        if (!isCorruptionError(error)) {
-          throw error;
-        }
-        await discardFile();
-        await replaceSnapshot(database, snapshot, clock.now());
-      },
-    );
+    await importSnapshot(snapshot);
     store.setState({ status: 'ready', meta: await readMeta(database) });
     return 'updated';
   }

@@ -87,6 +87,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md - 2,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../styles/theme';
@@ -43,7 +43,13 @@ export function BrowseResults() {
     <>
       {view === 'map' && results.totalCount ? (
         <>
-          <View style={styles.mapHeader}>{header}</View>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.mapHeader}
+          >
+            {header}
+          </ScrollView>
           <View style={styles.map}>
             <DirectoryMap query={query} />
           </View>
@@ -70,7 +76,10 @@ export function BrowseResults() {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  // It scrolls where large text would otherwise leave no room for the map.
   mapHeader: {
+    flexGrow: 0,
+    maxHeight: '55%',
     zIndex: 1,
     borderBottomLeftRadius: radii.hero,
     borderBottomRightRadius: radii.hero,

@@ -50,9 +50,9 @@ export function FilterSheet({ query, totalCount, onClose }: Props) {
       title={t('browse.filters.title')}
       onClose={onClose}
       footer={
-        <View style={styles.row}>
+        <View style={styles.footer}>
           <Button
-            variant="secondary"
+            variant="link"
             label={t('browse.filters.reset')}
             onPress={() =>
               setFilters({ badges: [], city: undefined, hours: 'any' })
@@ -105,5 +105,6 @@ export function FilterSheet({ query, totalCount, onClose }: Props) {
 const styles = StyleSheet.create({
   section: { gap: spacing.sm, paddingBottom: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  showButton: { flexGrow: 1, flexShrink: 1 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  showButton: { flex: 1 },
 });

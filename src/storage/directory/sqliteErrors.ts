@@ -1,7 +1,7 @@
 // Drivers differ in their error classes, but all pass SQLite's message on.
 
 export function isCorruptionError(error: unknown): boolean {
-  return /disk image is malformed|malformed database schema|not a database/.test(
+  return /disk image is malformed|malformed database schema|not a database|vtable constructor failed|fts5: corrupt/.test(
     String(error),
   );
 }

@@ -82,6 +82,17 @@ test('corruption that a query finds starts a download', async () => {
   expect(await repository.getPlace(grill.id)).toEqual(grill);
 });
 
+test('an index that has lost its own tables is replaced by the next update', async () => {
+  const { launch, database, server, filePath } = await setUpFile();
+  database.close();
+  new Database(filePath)
+    .unsafeMode()
+    .exec('DROP TABLE place_search_config')
+    .close();
+  server.snapshot = largeSnapshot;
+  expect(await launch().checkForUpdate({ force: true })).toBe('updated');
+});
+
 test('corruption that an update finds is replaced by that update', async () => {
   const { directory, server, corruptFile } = await setUpFile();
   corruptFile(PAGE_SIZE_BYTES);
