@@ -14,7 +14,7 @@ export interface BrowseFilters {
 
 type BrowseView = 'list' | 'map';
 
-export interface BrowseState {
+interface BrowseState {
   /** What the search field holds. */
   inputText: string;
   /** What is searched: `inputText` after the debounce, or empty while too short. */
@@ -25,7 +25,7 @@ export interface BrowseState {
   view: BrowseView;
 }
 
-export interface BrowseService {
+interface BrowseService {
   store: StoreApi<BrowseState>;
   setInputText(text: string): void;
   setIsTyping(isTyping: boolean): void;

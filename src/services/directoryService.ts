@@ -25,14 +25,14 @@ import {
 import { downloadNewerSnapshot, type DirectoryApi } from './directoryDownload';
 import { shareRun } from './shareRun';
 
-export type UpdateFailure = 'offline' | 'failed' | 'storage_full';
+type UpdateFailure = 'offline' | 'failed' | 'storage_full';
 export type UpdateOutcome =
   | 'updated'
   | 'up_to_date'
   | 'not_due'
   | UpdateFailure;
 
-export interface DirectoryState {
+interface DirectoryState {
   /** `empty` precedes the first download, and follows the loss of a corrupt file. */
   status: 'loading' | 'empty' | 'ready';
   meta: DirectoryMeta | null;

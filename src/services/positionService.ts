@@ -6,14 +6,14 @@ import type {
 } from '../ports/PositionProvider';
 import { shareRun } from './shareRun';
 
-export interface PositionState {
+interface PositionState {
   /** Set while Near me is on. It must never be stored, logged or sent. */
   coordinates: Coordinates | null;
   isApproximate: boolean;
   isLocating: boolean;
 }
 
-export interface PositionService {
+interface PositionService {
   store: StoreApi<PositionState>;
   /** A timeout keeps the previous position; any other failure forgets it. */
   requestPosition(): Promise<PositionResult['status'] | 'cancelled'>;

@@ -10,7 +10,7 @@ const recentSearchSchema = z.object({ text: z.string(), at: z.string() });
 
 type RecentSearch = z.infer<typeof recentSearchSchema>;
 
-export interface RecentSearchService {
+interface RecentSearchService {
   /** Newest first. */
   store: StoreApi<RecentSearch[]>;
   load(): Promise<void>;

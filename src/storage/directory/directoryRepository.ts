@@ -99,10 +99,16 @@ export function createDirectoryRepository(
       (await resolveQuery(database, query)).totalCount,
     async findMapPoints(query) {
       const { sql, params } = await selectMatches(database, query);
-      return database.query(
-        `SELECT id, places.name, places.category, city, lat, lng ${sql}`,
+      // Parsing one JSON array is faster than building thousands of row objects.
+      const [points = []] = await queryDocuments<MapPoint[]>(
+        database,
+        `SELECT json_group_array(json_object(
+          'id', id, 'name', places.name, 'category', places.category,
+          'city', city, 'lat', lat, 'lng', lng
+        )) AS document ${sql}`,
         params,
       );
+      return points;
     },
     findNearest: (origin, { limit, ...filter }) =>
       readPage(database, buildSelection(filter), { offset: 0, limit }, origin),
