@@ -27,7 +27,7 @@ export interface OfflinePack extends StoredPack {
 
 type DownloadOutcome = 'complete' | 'failed' | 'cancelled' | 'limitReached';
 
-export interface OfflineMapsService {
+interface OfflineMapsService {
   /** False in a build without a map provider. */
   isAvailable: boolean;
   store: StoreApi<{ packs: OfflinePack[] }>;

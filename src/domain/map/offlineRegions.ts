@@ -15,7 +15,7 @@ const EDGE_INSET = 0.001;
 const TILES_PER_AXIS = 2 ** STREET_ZOOMS.minZoom;
 
 /** A tile at zoom 11, about 19 km wide, numbered row by row. */
-export type TileIndex = number;
+type TileIndex = number;
 
 export interface OfflineRegion {
   bounds: Bounds;

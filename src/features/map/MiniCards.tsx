@@ -44,6 +44,7 @@ export function MiniCards({ placeIds, onClose }: Props) {
       )}
       <FlatList
         data={places}
+        style={!isGroup && styles.singleList}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={isGroup && styles.groupList}
@@ -81,5 +82,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingRight: spacing.xs,
   },
   title: { flex: 1 },
+  singleList: { borderRadius: radii.card },
   groupList: { gap: spacing.sm, padding: spacing.sm, paddingTop: 0 },
 }));

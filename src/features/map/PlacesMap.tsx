@@ -14,6 +14,8 @@ import { useFittedCamera } from './useFittedCamera';
 
 /** Points at the bottom of the map that one mini card can cover. */
 const MINI_CARD_CLEARANCE = 170;
+/** Points at the top that keep a selected pin below the tiles notice. */
+const CONTROLS_CLEARANCE = 130;
 
 interface Props {
   points: MapPoint[];
@@ -35,7 +37,7 @@ function panAboveMiniCards(
   const [point] = selection;
   const { height } = viewport.size;
   const clearance = selection.length > 1 ? height : MINI_CARD_CLEARANCE;
-  const lowestY = Math.max(height - clearance, height / 3);
+  const lowestY = Math.max(height - clearance, CONTROLS_CLEARANCE);
   const overlap = point ? toScreenPoint(point, viewport).y - lowestY : 0;
   return overlap > 0
     ? panCamera(viewport.camera, { x: 0, y: -overlap })

@@ -138,6 +138,21 @@ describe('layOutLabels', () => {
     );
   });
 
+  it('names the selected pin’s town before any other', () => {
+    const viewport = getViewport(8);
+    const markers = findMarkers(createClusterIndex([]), viewport, MOSQUE);
+    const towns = [{ ...MARAWI, name: 'Marantao', lat: 7.98 }, MARAWI];
+
+    const labels = layOutLabels({
+      viewport,
+      markers,
+      towns,
+      selectedPointId: MOSQUE.id,
+    });
+
+    expect(labels.map(label => label.text)).toEqual(['Marawi']);
+  });
+
   it('keeps the earlier of two towns that collide', () => {
     const towns = [MARAWI, { ...MARAWI, name: 'Saguiaran' }];
     expect(getLabelTexts(getViewport(8), towns)).toEqual(['Marawi']);

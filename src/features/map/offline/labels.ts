@@ -4,23 +4,21 @@ import {
   isWithinBounds,
   toScreenPoint,
   type Point,
-  type Size,
   type Viewport,
 } from '../../../domain/map/projection';
-import { CLUSTER_SIZE, PIN_SIZE, SELECTED_PIN_SIZE } from '../markerSizes';
-import type { Marker } from './markers';
+import {
+  centerBox,
+  estimateTextSize,
+  getBoxesBelowAndAbove,
+  getMarkerBox,
+  isOverlapping,
+  type Box,
+} from './labelBoxes';
+import type { Marker, Pin } from './markers';
 
-/** A generous mean for the 12-point label font, since text is not measured. */
-const CHARACTER_WIDTH = 7;
-const LABEL_HEIGHT = 16;
-const MAX_LABEL_WIDTH = 160;
-const GAP = 2;
 /** The largest towns in view that are considered for a label. */
 const MAX_TOWN_COUNT = 60;
 const MIN_PLACE_NAME_ZOOM = 12;
-
-/** A rectangle in screen points; `x` and `y` are its top left corner. */
-type Box = Point & Size;
 
 export interface Label {
   key: string;
@@ -37,41 +35,6 @@ interface LabelOptions {
   /** Ordered by priority. */
   towns: Town[];
   selectedPointId?: string;
-}
-
-function isOverlapping(first: Box, second: Box): boolean {
-  return (
-    first.x < second.x + second.width &&
-    second.x < first.x + first.width &&
-    first.y < second.y + second.height &&
-    second.y < first.y + first.height
-  );
-}
-
-function centerBox({ x, y }: Point, size: Size): Box {
-  return { x: x - size.width / 2, y: y - size.height / 2, ...size };
-}
-
-function getMarkerBox(marker: Marker, selectedPointId?: string): Box {
-  if (marker.kind === 'cluster') {
-    return centerBox(marker, CLUSTER_SIZE);
-  }
-  const size =
-    marker.point.id === selectedPointId ? SELECTED_PIN_SIZE : PIN_SIZE;
-  return centerBox({ x: marker.x, y: marker.y - size.height / 2 }, size);
-}
-
-function estimateTextSize(text: string): Size {
-  const width = (text.length + 2) * CHARACTER_WIDTH;
-  return { width: Math.min(width, MAX_LABEL_WIDTH), height: LABEL_HEIGHT };
-}
-
-function getBoxesBelowAndAbove(markerBox: Box, size: Size): [Box, Box] {
-  const x = markerBox.x + (markerBox.width - size.width) / 2;
-  return [
-    { x, y: markerBox.y + markerBox.height + GAP, ...size },
-    { x, y: markerBox.y - size.height - GAP, ...size },
-  ];
 }
 
 /** Places town names, and place names when zoomed in, clear of all markers. */
@@ -124,9 +87,25 @@ export function layOutLabels({
     }
   }
 
+  /** Names the town of `pin` at the pin, unless that town has a label. */
+  function addTownOfPin(pin: Pin) {
+    const { city } = pin.point;
+    if (city !== '' && !labels.some(label => label.text === city)) {
+      addTownLabel(city, city, pin);
+    }
+  }
+
+  const pins = markers.filter(marker => marker.kind === 'pin');
+  const selectedPin = pins.find(pin => pin.point.id === selectedPointId);
+  if (selectedPin) {
+    addTownOfPin(selectedPin);
+  }
   const bounds = getVisibleBounds(viewport);
   towns
-    .filter(town => isWithinBounds(town, bounds))
+    .filter(
+      town =>
+        isWithinBounds(town, bounds) && town.name !== selectedPin?.point.city,
+    )
     .slice(0, MAX_TOWN_COUNT)
     .forEach(town => {
       const key = `${town.province}/${town.name}`;
@@ -136,18 +115,17 @@ export function layOutLabels({
   if (viewport.camera.zoom < MIN_PLACE_NAME_ZOOM) {
     return labels;
   }
-  for (const { marker, box } of obstacles) {
-    if (marker.kind === 'pin') {
-      const { id, name, city } = marker.point;
-      // Zoomed in, the centre of a pin's town is usually out of view.
-      if (city !== '' && !labels.some(label => label.text === city)) {
-        addTownLabel(city, city, marker);
-      }
-      addLabel(
-        { key: id, kind: 'place', text: name, anchor: marker },
-        getBoxesBelowAndAbove(box, estimateTextSize(name)),
-      );
-    }
+  for (const pin of pins) {
+    const { id, name } = pin.point;
+    // Zoomed in, the centre of a pin's town is usually out of view.
+    addTownOfPin(pin);
+    addLabel(
+      { key: id, kind: 'place', text: name, anchor: pin },
+      getBoxesBelowAndAbove(
+        getMarkerBox(pin, selectedPointId),
+        estimateTextSize(name),
+      ),
+    );
   }
   return labels;
 }

@@ -9,7 +9,7 @@ import {
 import type { Coordinates } from '../../../domain/types';
 import type { ClusterIndex } from './clusterIndex';
 
-interface Pin extends Point {
+export interface Pin extends Point {
   kind: 'pin';
   point: MapPoint;
 }
