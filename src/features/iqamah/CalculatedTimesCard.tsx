@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Text } from '../../components/Text';
@@ -10,6 +10,7 @@ import {
 } from '../../domain/iqamah/prayerTimes';
 import type { DayNumber } from '../../domain/manilaTime';
 import type { Place } from '../../domain/types';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { formatClockTime } from '../../i18n/formatter';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
@@ -24,9 +25,6 @@ const TIME_NAMES = [
   'isha',
 ] as const;
 
-/** Above this font scale, three times no longer fit side by side. */
-const LARGE_FONT_SCALE = 1.2;
-
 interface Props {
   place: Place;
   day: DayNumber;
@@ -35,7 +33,7 @@ interface Props {
 export function CalculatedTimesCard({ place, day }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const times = calculatePrayerTimes(place, day);
   const method = t(`iqamah.calculated.${getCalculationMethod(place.province)}`);
   const degrees = Math.round(calculateQiblaBearing(place));

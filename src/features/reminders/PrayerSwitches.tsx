@@ -13,6 +13,7 @@ import { getDayNumber } from '../../domain/manilaTime';
 import { findNextOccurrence } from '../../domain/reminders/occurrences';
 import type { ReminderSettings } from '../../domain/reminders/reminder';
 import { PRAYERS, type Prayer } from '../../domain/types';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { formatClockTime } from '../../i18n/formatter';
 import { spacing } from '../../styles/tokens';
 import { formatUpcomingTime } from '../iqamah/formatIqamah';
@@ -27,6 +28,7 @@ interface Props {
 /** One switch for each prayer, with the time of its next alert. */
 export function PrayerSwitches({ settings, timetable, now, onChange }: Props) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const today = getDayNumber(now);
   const availablePrayers = listAvailablePrayers(timetable, today);
   const findNextIqamahOf = (prayer: Prayer) =>
@@ -49,15 +51,15 @@ export function PrayerSwitches({ settings, timetable, now, onChange }: Props) {
     <ListCard>
       {PRAYERS.map(prayer => {
         const iqamah = findNextIqamahOf(prayer);
+        const alertTime = iqamah
+          ? formatUpcomingTime(t, iqamah, today, settings.leadMinutes)
+          : t('reminders.settings.noTime');
         return (
           <SwitchRow
             key={prayer}
             label={t(`common.prayers.${prayer}`)}
-            value={
-              iqamah
-                ? formatUpcomingTime(t, iqamah, today, settings.leadMinutes)
-                : t('reminders.settings.noTime')
-            }
+            value={hasLargeText ? undefined : alertTime}
+            description={hasLargeText ? alertTime : undefined}
             disabled={!iqamah}
             isOn={iqamah !== undefined && settings.prayers.includes(prayer)}
             onChange={isOn => setPrayer(prayer, isOn)}

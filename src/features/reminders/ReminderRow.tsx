@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { PlaceSummary } from '../../components/PlaceSummary';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../styles/tokens';
 import { formatFireTime } from './formatFireTime';
 import { SwipeToDelete } from './SwipeToDelete';
 import type { ReminderEntry } from './useReminderEntries';
 import { useDeleteReminder } from './useReminders';
-
-/** Above this font scale, the fire time moves under the mosque's name. */
-const LARGE_FONT_SCALE = 1.2;
 
 interface Props {
   entry: ReminderEntry;
@@ -26,7 +24,7 @@ export function ReminderRow({ entry }: Props) {
   const navigation = useNavigation();
   const deleteReminder = useDeleteReminder();
   const now = useNow();
-  const hasLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
 
   const lead = t('reminders.lead', { minutes: reminder.leadMinutes });
   const fireTime = next && formatFireTime(t, next, now);

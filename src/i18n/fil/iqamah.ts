@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const iqamah: Translation<typeof english> = {
   iqamahAt: 'Iqamah ng {{prayer}} nang {{time}}',
   badge: 'Iqamah ng {{prayer}} {{time}}',
-  titleToday: 'Iqamah ngayong araw',
+  titleToday: 'Iqamah ngayon',
   titleOnDay: 'Iqamah, {{day}}',
   philippineTime: 'Oras sa Pilipinas',
   previousDay: 'Nakaraang araw',

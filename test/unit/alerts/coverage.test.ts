@@ -4,6 +4,7 @@ import {
   buildFixedRows,
   buildRow,
   FIXED_TIMES,
+  mosque,
 } from '../../factories/iqamah';
 import { parseManilaTime } from '../../helpers/time';
 import {
@@ -175,4 +176,18 @@ test('a mosque whose times have expired has no coverage date', async () => {
   await phone.saveReminder();
 
   expect(phone.getState().coverage).toEqual({ kind: 'unknown' });
+});
+
+test("the cap keeps an alert for the next day's iqamah when it is the nearer one", async () => {
+  const other = buildMosque();
+  const rows = [
+    ...buildFixedRows({ maghrib: '23:30', isha: '23:55' }),
+    ...buildFixedRows({ isha: '00:10' }, other.id),
+  ].map(row => ({ ...row, validTo: '2027-12-31' }));
+  const phone = await createAlertDevice(rows, { places: [mosque, other] });
+  Object.assign(phone.scheduler, { maxPendingCount: 1 });
+  await phone.saveReminder({ leadMinutes: 5 });
+  await phone.saveReminder({ leadMinutes: 60 }, other);
+
+  expect(await phone.listPendingTimes()).toEqual(['2027-01-11 23:10']);
 });
