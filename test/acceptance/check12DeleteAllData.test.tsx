@@ -7,6 +7,7 @@ import {
   buildMosque,
   buildSnapshot,
 } from '../factories/directory';
+import { buildSubmitRequest } from '../factories/submission';
 import { pressButton } from '../helpers/pressButton';
 import { advanceTimers, launchApp, renderApp } from '../helpers/renderApp';
 
@@ -23,15 +24,7 @@ async function createPersonalData(services: Services) {
     mosque,
     createInitialSettings(['isha']),
   );
-  await services.submissions.submit({
-    id: '3f0c1b52-6f0e-4a53-9d55-0b1f6a3c7e11',
-    content: {
-      kind: 'new',
-      payload: { category: 'food', name: 'Pastil Stall', province: 'Cebu' },
-      consent: true,
-    },
-    draft,
-  });
+  await services.submissions.submit(buildSubmitRequest());
   await services.submissions.saveDraft(draft);
   await services.recentSearches.addSearch('beef');
   await services.savedPlaces.savePlace(mosque);
