@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { createPreview } from './preview/createPreview';
+import { emulateLargeText } from './preview/largeText';
 import { parseSettings } from './preview/settings';
 import { Workbench } from './preview/Workbench';
 
@@ -16,7 +17,11 @@ document.fonts.forEach(font => font.load());
 if (window.innerWidth >= MIN_WORKBENCH_WIDTH) {
   root.render(<Workbench />);
 } else {
-  window.preview = createPreview(parseSettings(location.search));
+  const settings = parseSettings(location.search);
+  if (settings.textSize === 'large') {
+    emulateLargeText();
+  }
+  window.preview = createPreview(settings);
   const { services, navigationRef } = window.preview;
   root.render(<App services={services} navigationRef={navigationRef} />);
 }

@@ -19,6 +19,7 @@ export const SETTING_OPTIONS = {
     'battery',
     'autostart',
   ],
+  textSize: ['normal', 'large'],
   mapPacks: ['available', 'unavailable'],
 } as const;
 

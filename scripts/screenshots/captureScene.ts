@@ -1,7 +1,7 @@
 import type { Browser, Page } from '@playwright/test';
 import type { PreviewSettings } from '../../dev/preview/settings';
 import { createI18n, type Language } from '../../src/i18n/createI18n';
-import { findAccessibilityFaults, scaleText } from './pageChecks';
+import { findAccessibilityFaults } from './findAccessibilityFaults';
 import type { Scene, SceneContext } from './Scene';
 
 const ACTION_TIMEOUT_MS = 20_000;
@@ -17,7 +17,7 @@ export interface Variant {
   theme: 'light' | 'dark';
   width: number;
   language: Language;
-  textScale: number;
+  textSize: PreviewSettings['textSize'];
 }
 
 async function openPage(browser: Browser, variant: Variant): Promise<Page> {
@@ -74,6 +74,7 @@ export async function captureScene({
     const query = new URLSearchParams({
       ...DEFAULT_SETTINGS,
       ...scene.settings,
+      textSize: variant.textSize,
     });
     await page.goto(`${previewUrl}?${query}`);
     await page.getByText(t('onboarding.guideTitle')).waitFor();
@@ -89,7 +90,6 @@ export async function captureScene({
       const isStalled = window.preview.fakes.api.mode === 'slow';
       return status === 'ready' || failure !== null || isStalled;
     });
-    await scaleText(page, variant.textScale);
     await scene.prepare?.({ page, t, navigate });
     await page.waitForTimeout(TRANSITION_MS);
     faults.push(...(await findAccessibilityFaults(page)));

@@ -18,14 +18,19 @@ const WIDTHS = [390, 320];
 const VARIANTS: Variant[] = [
   ...THEMES.flatMap(theme =>
     WIDTHS.flatMap(width =>
-      LANGUAGES.map(language => ({ theme, width, language, textScale: 1 })),
+      LANGUAGES.map(language => ({
+        theme,
+        width,
+        language,
+        textSize: 'normal' as const,
+      })),
     ),
   ),
-  { theme: 'light', width: 390, language: 'en', textScale: 2 },
+  { theme: 'light', width: 390, language: 'en', textSize: 'large' },
 ];
 
-function getVariantName({ theme, width, language, textScale }: Variant) {
-  return textScale === 1 ? `${theme}-${width}-${language}` : 'large-text';
+function getVariantName({ theme, width, language, textSize }: Variant) {
+  return textSize === 'normal' ? `${theme}-${width}-${language}` : 'large-text';
 }
 
 async function loadScenes(): Promise<Scene[]> {

@@ -33,15 +33,3 @@ export function findAccessibilityFaults(page: Page): Promise<string[]> {
     sizes.touchTarget,
   );
 }
-
-/**
- * Emulates a phone's text size setting, which a browser lacks: text grows and
- * icons do not. `maxFontSizeMultiplier` has no effect here.
- */
-export async function scaleText(page: Page, scale: number): Promise<void> {
-  if (scale !== 1) {
-    await page.addStyleTag({
-      content: `[dir=auto]:not([aria-hidden=true], [role=tab] *), input, textarea { zoom: ${scale} }`,
-    });
-  }
-}
