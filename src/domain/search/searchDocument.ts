@@ -13,7 +13,7 @@ export interface SearchDocument {
   name: string;
   genericName: string;
   details: string;
-  /** Orders by name, with generic names last. */
+  /** Orders by name, with generic names last and, within a name, addresses first. */
   sortKey: string;
 }
 
@@ -50,7 +50,13 @@ export function buildSearchDocument(place: Place): SearchDocument {
       ...place.badges,
     ].join(' '),
   );
+  const sortKey = `${name}\t${place.address ? 0 : 1}`;
   return GENERIC_NAME.test(name)
-    ? { name: '', genericName: name, details, sortKey: LAST_CHARACTER + name }
-    : { name, genericName: '', details, sortKey: name };
+    ? {
+        name: '',
+        genericName: name,
+        details,
+        sortKey: LAST_CHARACTER + sortKey,
+      }
+    : { name, genericName: '', details, sortKey };
 }

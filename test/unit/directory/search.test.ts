@@ -233,3 +233,13 @@ test('an origin orders the matches by distance', async () => {
     'Beef & Rice',
   ]);
 });
+
+test('of two places with one name, the one with an address ranks first', async () => {
+  const bare = buildMosque({ name: 'Golden Mosque', address: '' });
+  const addressed = buildMosque({ name: 'Golden Mosque' });
+  const directory = await setUpDirectory(buildSnapshot([bare, addressed]));
+  expect(await listAllPlaces(directory.repository, 'golden mosque')).toEqual([
+    addressed,
+    bare,
+  ]);
+});
