@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import type { SubmissionContent } from '../domain/submission/content';
 import {
@@ -26,8 +27,6 @@ interface Dependencies extends SubmissionSenderDependencies {
 }
 
 interface SubmitRequest {
-  /** A UUID. A request that repeats the id of a stored item changes nothing. */
-  id: string;
   content: SubmissionContent;
   draft: Draft;
 }
@@ -36,12 +35,11 @@ type SubmitOutcome =
   | { status: 'queued'; isOnline: boolean }
   | { status: 'limited'; blockedMinutes: number };
 
-export type SubmissionService = ReturnType<typeof createSubmissionService>;
-
 function createQueuedItem(
-  { id, content, draft }: SubmitRequest,
+  { content, draft }: SubmitRequest,
   createdAt: number,
 ): Submission {
+  const id = createUuid();
   return {
     id,
     kind: content.kind,
@@ -70,9 +68,7 @@ export function createSubmissionService(dependencies: Dependencies) {
 
   async function enqueueItem(request: SubmitRequest): Promise<SubmitOutcome> {
     const isOnline = await network.isOnline();
-    if ((await queue.read()).some(item => item.id === request.id)) {
-      return { status: 'queued', isOnline };
-    }
+
     const now = clock.now();
     const recentTimes = await submitTimes.update(times =>
       getRecentTimes(times, now),

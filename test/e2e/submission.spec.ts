@@ -2,9 +2,6 @@ import { expect, type Page } from '@playwright/test';
 import { completeOnboarding, setNetwork, test } from './fixtures';
 import type { GabayServer } from './GabayServer';
 
-// An animated toast asks for the native driver, which logs a warning in a browser.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
 function getField(page: Page, label: string) {
   return page.getByLabel(label, { exact: true });
 }

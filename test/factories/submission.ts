@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { buildSubmissionContent } from '../../src/domain/submission/content';
 import {
   EMPTY_FORM_VALUES,
@@ -31,5 +30,5 @@ export function buildContent(values: FormValues, prefill?: Prefill) {
 
 export function buildSubmitRequest(overrides: Partial<FormValues> = {}) {
   const values = buildFormValues(overrides);
-  return { id: randomUUID(), content: buildContent(values), draft: { values } };
+  return { content: buildContent(values), draft: { values } };
 }

@@ -97,6 +97,17 @@ it('stays open with its text when storage is full', async () => {
   expect(getSentBodies()).toEqual([]);
 });
 
+it('submits after a failed attempt once storage has room', async () => {
+  await fillRequiredFields();
+  app.device.storage.isFull = true;
+  await consentAndSubmit();
+  app.device.storage.isFull = false;
+
+  await pressButton('Submit');
+
+  expect(getSentBodies()).toHaveLength(1);
+});
+
 it('doubts an unassigned phone number but sends it', async () => {
   await fillRequiredFields();
   await typeInto('Phone', '0917 555 010');

@@ -83,8 +83,13 @@ export const scenes: Scene[] = [
   },
   {
     name: 'form-similar',
-    prepare: context =>
-      startPlace(context, 'food', 'Ranao Palappa', 'Metro Manila'),
+    async prepare(context) {
+      const { page, t } = context;
+      await startPlace(context, 'food', 'Ranao Palappa', 'Metro Manila');
+      await page
+        .getByRole('button', { name: t('contribute.similar.dismiss') })
+        .scrollIntoViewIfNeeded();
+    },
   },
   {
     name: 'form-location',

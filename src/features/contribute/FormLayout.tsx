@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { HistoryLink } from './HistoryLink';
 
-export type FormMode = 'new' | 'correction' | 'edit';
+type FormMode = 'new' | 'correction' | 'edit';
 
 export interface FormModeProps {
   mode: FormMode;
@@ -23,23 +21,11 @@ export function FormLayout({
   ...screenProps
 }: FormModeProps & ComponentProps<typeof Screen>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isEdit = mode === 'edit';
   return (
     <Screen
       title={t(`contribute.titles.${mode}`)}
-      headerActions={
-        !isEdit && (
-          <Button
-            variant="link"
-            label={t('contribute.titles.history')}
-            onPress={() =>
-              navigation.navigate('MySubmissions', undefined, { pop: true })
-            }
-            style={styles.historyLink}
-          />
-        )
-      }
+      headerActions={!isEdit && <HistoryLink />}
       {...screenProps}
     >
       {!isEdit && (
@@ -56,5 +42,3 @@ export function FormLayout({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ historyLink: { maxWidth: '50%' } });

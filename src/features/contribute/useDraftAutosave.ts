@@ -14,13 +14,13 @@ import { useServices } from '../../hooks/useServices';
 
 /**
  * Stores the draft on every change, without a debounce, because the system can
- * kill the app at any moment. `isClosed` reports that the draft was submitted
- * or discarded, after which a late change must not store it again.
+ * kill the app at any moment. Once `isSubmitted` returns true, a late change,
+ * such as a time that is reformatted on blur, must not store the draft again.
  */
 export function useDraftAutosave(
   subscribe: UseFormSubscribe<FormValues>,
   initialDraft: Draft,
-  isClosed: () => boolean,
+  isSubmitted: () => boolean,
 ): void {
   const { t } = useTranslation();
   const { submissions } = useServices();
@@ -31,7 +31,7 @@ export function useDraftAutosave(
     return subscribe({
       formState: { values: true },
       callback: ({ values }) => {
-        if (isClosed() || areFormValuesEqual(values, previousValues)) {
+        if (isSubmitted() || areFormValuesEqual(values, previousValues)) {
           return;
         }
         // The form mutates its values, so the draft needs a copy.
@@ -46,7 +46,7 @@ export function useDraftAutosave(
         );
       },
     });
-  }, [initialDraft, isClosed, submissions, subscribe]);
+  }, [initialDraft, isSubmitted, submissions, subscribe]);
 
   useEffect(() => {
     if (hasFailed) {

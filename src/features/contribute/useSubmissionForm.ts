@@ -5,7 +5,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, type FieldErrors, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { v4 as createUuid } from 'uuid';
+
 import { showToast } from '../../components/Toast';
 import { buildSubmissionContent } from '../../domain/submission/content';
 import {
@@ -48,14 +48,13 @@ export function useSubmissionForm(
     resolver,
     shouldFocusError: false,
   });
-  // One id per form makes a double tap queue one item.
-  const [id] = useState(() => createUuid());
+
   const [blockedMinutes, setBlockedMinutes] = useState<number>();
-  const isClosedRef = useRef(false);
+  const isSubmittedRef = useRef(false);
   useDraftAutosave(
     form.subscribe,
     initialDraft,
-    useCallback(() => isClosedRef.current, []),
+    useCallback(() => isSubmittedRef.current, []),
   );
 
   // An effect runs after the errors have been laid out.
@@ -69,6 +68,10 @@ export function useSubmissionForm(
 
   const submit = form.handleSubmit(
     async values => {
+      if (isSubmittedRef.current) {
+        return;
+      }
+      isSubmittedRef.current = true;
       Keyboard.dismiss();
       const content = buildSubmissionContent(values, prefill);
       const draft = {
@@ -77,12 +80,12 @@ export function useSubmissionForm(
       };
       const outcome = await toastOnFailure(
         t,
-        submissions.submit({ id, content, draft }),
+        submissions.submit({ content, draft }),
       );
+      isSubmittedRef.current = outcome?.status === 'queued';
       if (outcome?.status === 'limited') {
         setBlockedMinutes(outcome.blockedMinutes);
-      } else if (outcome && !isClosedRef.current) {
-        isClosedRef.current = true;
+      } else if (outcome) {
         navigation.popTo('MySubmissions');
         if (!outcome.isOnline) {
           showToast(t('contribute.toasts.queued'), { icon: 'cloud-off' });

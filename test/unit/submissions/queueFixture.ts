@@ -29,10 +29,9 @@ export class QueueFixture {
 
   /** Submits a new place and lets its first attempt run. */
   async submit(overrides?: Partial<FormValues>) {
-    const request = buildSubmitRequest(overrides);
-    const outcome = await this.service.submit(request);
+    const outcome = await this.service.submit(buildSubmitRequest(overrides));
     await this.advanceTime(0);
-    return { ...outcome, id: request.id };
+    return { ...outcome, id: this.items.at(-1)?.id ?? '' };
   }
 
   async advanceTime(milliseconds: number): Promise<void> {

@@ -1,16 +1,29 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  useWindowDimensions,
+  type TextInputProps,
+} from 'react-native';
 import { createThemedStyles, useColors } from '../../../styles/theme';
 import { fonts, sizes, spacing, typography } from '../../../styles/tokens';
 import { InputBox } from './InputBox';
+
+const MAX_FONT_SCALE = 2;
 
 /** Digits and a separator. Android has no keypad that includes a colon. */
 export const TIME_KEYBOARD_TYPE =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
 
+/** Returns the width that shows "12:30 PM" at the phone's text size. */
+export function useTimeInputWidth(): number {
+  return 104 * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   label: string;
   isInvalid: boolean;
+  /** Moves under the text when it would leave no room for a time. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -25,13 +38,14 @@ export function Input({
 }: InputProps) {
   const colors = useColors();
   const styles = useStyles();
+  const timeInputWidth = useTimeInputWidth();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <InputBox isInvalid={isInvalid} isFocused={isFocused}>
       <TextInput
         aria-label={label}
         autoComplete="off"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         onFocus={event => {
           setIsFocused(true);
@@ -41,7 +55,11 @@ export function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          trailing !== undefined && { minWidth: timeInputWidth },
+        ]}
         {...inputProps}
       />
       {trailing}

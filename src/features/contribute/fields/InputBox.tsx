@@ -31,6 +31,8 @@ const useStyles = createThemedStyles(colors => ({
   box: {
     minHeight: sizes.input,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     borderRadius: radii.input,
     backgroundColor: colors.input,

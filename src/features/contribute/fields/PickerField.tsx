@@ -110,6 +110,8 @@ const useStyles = createThemedStyles(colors => ({
   // TalkBack skips a view whose opacity is 0.
   overlay: {
     position: 'absolute',
+    top: 0,
+    left: 0,
     width: '100%',
     height: '100%',
     opacity: 0.01,

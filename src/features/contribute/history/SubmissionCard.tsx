@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { millisecondsInMinute } from 'date-fns/constants';
-import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,22 +9,14 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { PlaceSummary } from '../../../components/PlaceSummary';
 import { Text } from '../../../components/Text';
-import { getDayNumber } from '../../../domain/manilaTime';
-import {
-  getRemainingDelay,
-  MAX_ATTEMPT_COUNT,
-  type Submission,
-} from '../../../domain/submission/queue';
+import type { Submission } from '../../../domain/submission/queue';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
-import { formatRelativeDay } from '../../../i18n/formatter';
 import type { Tone } from '../../../styles/colors';
 import { spacing } from '../../../styles/tokens';
-import { describeFailure } from '../describeFailure';
 import { toastOnFailure } from '../toastOnFailure';
-
-const JUST_NOW_MS = 2 * millisecondsInMinute;
+import { describeStatus, formatAge } from './submissionLabels';
 
 const STATUS_TONES: Record<Submission['status'], Tone> = {
   queued: 'warning',
@@ -37,42 +27,6 @@ const STATUS_TONES: Record<Submission['status'], Tone> = {
 
 interface Props {
   item: Submission;
-}
-
-function formatAge(t: TFunction, createdAt: number, now: number): string {
-  return Math.abs(now - createdAt) < JUST_NOW_MS
-    ? t('contribute.history.justNow')
-    : formatRelativeDay(t, getDayNumber(createdAt), getDayNumber(now));
-}
-
-function describeStatus(
-  t: TFunction,
-  item: Submission,
-  now: number,
-  isOnline: boolean,
-): string {
-  if (item.status === 'sent') {
-    return t('contribute.history.received');
-  }
-  if (item.status === 'failed') {
-    return describeFailure(t, item);
-  }
-  if (!isOnline) {
-    return t('contribute.history.waitingForNetwork');
-  }
-  if (item.status === 'sending' || !item.lastFailure) {
-    return t('contribute.history.onItsWay');
-  }
-  // `now` is renewed once a minute, so it can precede the failure.
-  const delay = getRemainingDelay(
-    item,
-    Math.max(now, item.lastFailure.failedAt),
-  );
-  return t('contribute.history.nextAttempt', {
-    attempt: item.attemptCount,
-    max: MAX_ATTEMPT_COUNT,
-    minutes: Math.max(1, Math.ceil(delay / millisecondsInMinute)),
-  });
 }
 
 export function SubmissionCard({ item }: Props) {

@@ -6,7 +6,7 @@ import { formatClockTime, formatShortWeekday } from '../../../i18n/formatter';
 import { spacing } from '../../../styles/tokens';
 import { ChipRow } from '../fields/ChipRow';
 import { Field } from '../fields/Field';
-import { Input, TIME_KEYBOARD_TYPE } from '../fields/Input';
+import { Input, TIME_KEYBOARD_TYPE, useTimeInputWidth } from '../fields/Input';
 import { parseInputTimes, type PeriodInput } from './periodInputs';
 
 const EXAMPLE_TIMES = { opens: '8:00 AM', closes: '9:00 PM' };
@@ -19,6 +19,7 @@ interface Props {
 
 export function PeriodEditor({ input, showsErrors, onChange }: Props) {
   const { t } = useTranslation();
+  const minWidth = useTimeInputWidth();
   const times = parseInputTimes(input);
 
   function toggleWeekday(weekday: number) {
@@ -36,7 +37,7 @@ export function PeriodEditor({ input, showsErrors, onChange }: Props) {
     const setText = (text: string) =>
       onChange({ ...input, [`${bound}Text`]: text });
     return (
-      <View style={styles.timeField}>
+      <View style={[styles.timeField, { minWidth }]}>
         <Field
           label={label}
           error={
@@ -92,6 +93,6 @@ export function PeriodEditor({ input, showsErrors, onChange }: Props) {
 
 const styles = StyleSheet.create({
   period: { gap: spacing.md },
-  times: { flexDirection: 'row', gap: spacing.md },
+  times: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   timeField: { flex: 1 },
 });

@@ -116,12 +116,12 @@ export function IqamahField({
 const useStyles = createThemedStyles(colors => ({
   modeButton: {
     minHeight: sizes.touchTarget,
-    maxWidth: '55%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs + 2,
     margin: spacing.xs,
-    marginLeft: 0,
+
     paddingHorizontal: spacing.md,
     borderRadius: radii.input - spacing.xs,
     backgroundColor: colors.surface,
