@@ -14,7 +14,7 @@ import (
 
 // receiveSubmission stores sent as received on 2027-01-15 in Manila, which is still 01-14 in UTC.
 func (runner *runner) receiveSubmission(sent api.Submission) {
-	require.NoError(runner.t, runner.database.InsertSubmission(runner.t.Context(), &sent))
+	require.NoError(runner.t, runner.database.InsertSubmissions(runner.t.Context(), &sent))
 	require.NoError(runner.t, runner.database.Execute(runner.t, "UPDATE submissions SET received_at = '2027-01-14T20:00Z'"))
 }
 

@@ -1,12 +1,10 @@
 package httpapi
 
 import (
-	"context"
 	"errors"
 	"io"
 	"log/slog"
 	"net/http"
-	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -14,18 +12,10 @@ import (
 	"gabayhalal/server/internal/submission"
 )
 
-const (
-	maxBodyBytes = 64 << 10
-	// insertTimeout is below the app's timeout of 15 s.
-	insertTimeout = 10 * time.Second
-)
-
-// SubmissionSink commits a submission, and ignores an id that it already has.
-type SubmissionSink interface {
-	InsertSubmission(ctx context.Context, submission *api.Submission) error
-}
+const maxBodyBytes = 64 << 10
 
 func newSubmissionHandler(sink SubmissionSink, logger *slog.Logger) gin.HandlerFunc {
+	writer := &batchWriter{sink: sink}
 	return func(c *gin.Context) {
 		body, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, maxBodyBytes))
 		if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
@@ -43,10 +33,7 @@ func newSubmissionHandler(sink SubmissionSink, logger *slog.Logger) gin.HandlerF
 			return
 		}
 
-		// Cancelling a statement discards its connection, so a disconnecting client does not cancel it.
-		ctx, cancel := context.WithTimeout(context.WithoutCancel(c.Request.Context()), insertTimeout)
-		defer cancel()
-		if err := sink.InsertSubmission(ctx, parsed); err != nil {
+		if err := writer.commit(parsed); err != nil {
 			logger.Error("submission not stored", "error", err)
 			abortAsUnavailable(c, api.ErrorCodeUnavailable, "The submission was not stored.", defaultRetryDelay)
 			return

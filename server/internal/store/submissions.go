@@ -3,13 +3,18 @@ package store
 import (
 	"context"
 	"fmt"
+	"slices"
+	"strings"
 	"time"
+
+	"gorm.io/gorm/clause"
 
 	"gabayhalal/server/api"
 	"gabayhalal/server/internal/submission"
 )
 
-type submissionRow struct {
+// sentColumns holds the columns that the client supplies.
+type sentColumns struct {
 	ID               string
 	Kind             api.SubmissionKind
 	PlaceID          *string
@@ -20,21 +25,27 @@ type submissionRow struct {
 	Note             *string
 	Email            *string
 	CreatedAt        time.Time
-	ReceivedAt       time.Time
+}
+
+type submissionRow struct {
+	Sent       sentColumns `gorm:"embedded"`
+	ReceivedAt time.Time
 	submission.Decision
 }
 
-// InsertSubmission commits sent, unless a submission with its id exists.
-func (store *Store) InsertSubmission(ctx context.Context, sent *api.Submission) error {
-	// GORM's Create would add about a quarter to the request's CPU time. pgx encodes the JSON columns.
-	_, err := store.db.ConnPool.ExecContext(ctx, `
-		INSERT INTO submissions
-			(id, kind, place_id, directory_version, payload, iqamah_times, report_type, note, email, created_at)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
-		ON CONFLICT (id) DO NOTHING`,
-		sent.ID, sent.Kind, sent.PlaceID, sent.DirectoryVersion, sent.Payload,
-		sent.IqamahTimes, sent.ReportType, sent.Note, sent.Email, sent.CreatedAt)
-	return err
+// InsertSubmissions commits submissions in one statement, and skips each id that is already stored.
+func (store *Store) InsertSubmissions(ctx context.Context, submissions ...*api.Submission) error {
+	rows := make([]sentColumns, len(submissions))
+	for index, sent := range submissions {
+		rows[index] = sentColumns{
+			ID: strings.ToLower(sent.ID), Kind: sent.Kind, PlaceID: sent.PlaceID, DirectoryVersion: sent.DirectoryVersion,
+			Payload: sent.Payload, IqamahTimes: sent.IqamahTimes, ReportType: sent.ReportType,
+			Note: sent.Note, Email: sent.Email, CreatedAt: sent.CreatedAt,
+		}
+	}
+	// Two servers that insert the same ids in different orders could deadlock.
+	slices.SortStableFunc(rows, func(first, second sentColumns) int { return strings.Compare(first.ID, second.ID) })
+	return store.db.WithContext(ctx).Table("submissions").Clauses(clause.OnConflict{DoNothing: true}).Create(&rows).Error
 }
 
 // ListSubmissions returns the submissions that have one of statuses, oldest
@@ -63,11 +74,12 @@ func (transaction *Transaction) SaveDecision(ctx context.Context, id string, dec
 }
 
 func (row *submissionRow) toRecord() submission.Record {
+	sent := &row.Sent
 	return submission.Record{
 		Submission: api.Submission{
-			ID: row.ID, Kind: row.Kind, PlaceID: row.PlaceID, DirectoryVersion: row.DirectoryVersion,
-			Payload: row.Payload, IqamahTimes: row.IqamahTimes, ReportType: row.ReportType,
-			Note: row.Note, Email: row.Email, Consent: true, CreatedAt: row.CreatedAt,
+			ID: sent.ID, Kind: sent.Kind, PlaceID: sent.PlaceID, DirectoryVersion: sent.DirectoryVersion,
+			Payload: sent.Payload, IqamahTimes: sent.IqamahTimes, ReportType: sent.ReportType,
+			Note: sent.Note, Email: sent.Email, Consent: true, CreatedAt: sent.CreatedAt,
 		},
 		ReceivedAt: row.ReceivedAt,
 		Decision:   row.Decision,

@@ -1,0 +1,62 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"slices"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"gabayhalal/server/api"
+)
+
+// alternatingSink is slow enough for batches to form, and fails every second insert.
+type alternatingSink struct {
+	batchSizes []int
+	committed  sync.Map
+}
+
+func (sink *alternatingSink) InsertSubmissions(_ context.Context, submissions ...*api.Submission) error {
+	time.Sleep(5 * time.Millisecond)
+	sink.batchSizes = append(sink.batchSizes, len(submissions))
+	if len(sink.batchSizes)%2 == 0 {
+		return errors.New("insert failed")
+	}
+	for _, submission := range submissions {
+		sink.committed.Store(submission, true)
+	}
+	return nil
+}
+
+func commitConcurrently(sink *alternatingSink, checkResult func(*api.Submission, error)) {
+	writer := &batchWriter{sink: sink}
+	var group sync.WaitGroup
+	for range 10 * maxBatchSize {
+		group.Go(func() {
+			submission := &api.Submission{}
+			checkResult(submission, writer.commit(submission))
+		})
+	}
+	group.Wait()
+}
+
+func TestCommitSucceedsExactlyWhenItsBatchIsCommitted(t *testing.T) {
+	sink := &alternatingSink{}
+
+	commitConcurrently(sink, func(submission *api.Submission, err error) {
+		_, isCommitted := sink.committed.Load(submission)
+		assert.Equal(t, isCommitted, err == nil)
+	})
+}
+
+func TestConcurrentCommitsShareBoundedBatches(t *testing.T) {
+	sink := &alternatingSink{}
+
+	commitConcurrently(sink, func(*api.Submission, error) {})
+
+	assert.Greater(t, slices.Max(sink.batchSizes), 1)
+	assert.LessOrEqual(t, slices.Max(sink.batchSizes), maxBatchSize)
+}
