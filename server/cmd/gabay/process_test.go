@@ -38,7 +38,7 @@ func TestMain(m *testing.M) {
 func newCommand(t *testing.T, databaseURL string, arguments ...string) *exec.Cmd {
 	command := exec.CommandContext(t.Context(), os.Args[0], arguments...)
 	command.Env = append(os.Environ(), runMainVariable+"=1", "DATABASE_URL="+databaseURL,
-		"DATABASE_POOL_SIZE=4", "HOST=127.0.0.1", "PORT=0", "SUBMISSION_RATE_LIMIT=1000000")
+		"HOST=127.0.0.1", "PORT=0", "SUBMISSION_RATE_LIMIT=1000000")
 	return command
 }
 

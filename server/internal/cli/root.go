@@ -103,6 +103,6 @@ func (environment Environment) openStore() (config.Config, *store.Store, error) 
 	if err != nil {
 		return settings, nil, err
 	}
-	database, err := store.Open(settings.DatabaseURL, settings.DatabasePoolSize)
+	database, err := store.Open(settings.DatabaseURL)
 	return settings, database, err
 }

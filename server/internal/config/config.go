@@ -10,8 +10,7 @@ import (
 
 // Config holds every setting of the server and the editor's commands.
 type Config struct {
-	DatabaseURL      string `env:"DATABASE_URL,notEmpty"`
-	DatabasePoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"20"`
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
 	// Host is the address to listen on. Empty means every interface.
 	Host string `env:"HOST"`
 	Port uint16 `env:"PORT" envDefault:"8080"`
@@ -28,8 +27,6 @@ func Load(variables map[string]string) (Config, error) {
 	switch {
 	case err != nil:
 		return Config{}, err
-	case config.DatabasePoolSize < 1:
-		return Config{}, fmt.Errorf("DATABASE_POOL_SIZE is %d; it must be at least 1", config.DatabasePoolSize)
 	case config.SubmissionRateLimit < 1:
 		return Config{}, fmt.Errorf("SUBMISSION_RATE_LIMIT is %d; it must be at least 1", config.SubmissionRateLimit)
 	}

@@ -12,7 +12,7 @@ func TestLoadAppliesDefaults(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, Config{
-		DatabaseURL: "postgres://localhost/gabay", DatabasePoolSize: 20, Port: 8080, SubmissionRateLimit: 60,
+		DatabaseURL: "postgres://localhost/gabay", Port: 8080, SubmissionRateLimit: 60,
 	}, config)
 }
 
@@ -26,7 +26,6 @@ func TestLoadAllowsSpacesBetweenTrustedProxies(t *testing.T) {
 func TestLoadNamesTheInvalidVariable(t *testing.T) {
 	for name, value := range map[string]string{
 		"DATABASE_URL":          "",
-		"DATABASE_POOL_SIZE":    "0",
 		"SUBMISSION_RATE_LIMIT": "-1",
 	} {
 		t.Run(name, func(t *testing.T) {

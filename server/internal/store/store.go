@@ -16,7 +16,11 @@ import (
 	"gorm.io/gorm/logger"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// poolSize has room to spare: a server runs one insert and one poll at a time.
+	poolSize = 4
+)
 
 // ErrNotFound is wrapped by the errors of methods that get one absent row.
 var ErrNotFound = errors.New("not found")
@@ -34,8 +38,8 @@ type Transaction struct {
 	connection *sql.Conn
 }
 
-// Open returns a pool of at most poolSize connections. It connects on first use.
-func Open(databaseURL string, poolSize int) (*Store, error) {
+// Open returns a connection pool that connects on first use.
+func Open(databaseURL string) (*Store, error) {
 	pool, err := openPool(databaseURL)
 	if err != nil {
 		return nil, err

@@ -58,7 +58,7 @@ func NewEmptyDatabase(t testing.TB) *Database {
 	databaseURL, drop, err := CreateDatabase(t.Context())
 	require.NoError(t, err, "the tests need a PostgreSQL server at TEST_DATABASE_URL (default %s)", defaultServerURL)
 	t.Cleanup(func() { require.NoError(t, drop()) })
-	pool, err := store.Open(databaseURL, 4)
+	pool, err := store.Open(databaseURL)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, pool.Close()) })
 	return &Database{Store: pool, URL: databaseURL}
