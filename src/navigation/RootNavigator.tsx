@@ -70,7 +70,7 @@ export function RootNavigator(props: Props) {
             <Stack.Screen
               name="PlaceDetail"
               component={PlaceDetailScreen}
-              getId={({ params }) => params.placeId}
+              getId={({ params }) => params?.placeId}
             />
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
