@@ -92,7 +92,9 @@ export function BottomSheet({
           ) : (
             children
           )}
-          {footer ? <View style={styles.section}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.section, styles.footer]}>{footer}</View>
+          ) : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -111,5 +113,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   fill: { flex: 1 },
   section: { gap: spacing.sm, paddingHorizontal: spacing.lg + spacing.xs },
+  footer: { marginTop: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -1,9 +1,16 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../styles/theme';
 import { sizes, spacing } from '../styles/tokens';
 import { ScreenHeader } from './ScreenHeader';
+
+const SCROLL_EVENT_INTERVAL_MS = 50;
 
 interface Props {
   title?: string;
@@ -15,6 +22,7 @@ interface Props {
   /** False for content that scrolls by itself. It then gets no padding. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps['onScroll'];
   children: ReactNode;
 }
 
@@ -26,6 +34,7 @@ export function Screen({
   footer,
   isScrollable = true,
   scrollRef,
+  onScroll,
   children,
 }: Props) {
   const styles = useStyles();
@@ -42,6 +51,8 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          onScroll={onScroll}
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
