@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { Tone } from '../styles/colors';
 import { spacing } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
@@ -23,21 +24,28 @@ export function EmptyState({
   tone = 'accent',
   children,
 }: Props) {
+  // A short window keeps the next action in view with a smaller icon and title.
+  const isCompact = useIsShortWindow();
+  const tileSize = isCompact ? 48 : 96;
   return (
-    <View style={styles.container}>
-      <IconTile background={`${tone}Tint`} size={96} isRound>
-        <Icon name={icon} size={38} color={tone} />
+    <View style={[styles.container, !isCompact && styles.spacious]}>
+      <IconTile background={`${tone}Tint`} size={tileSize} isRound>
+        <Icon name={icon} size={isCompact ? 22 : 38} color={tone} />
       </IconTile>
       <Text
         role="heading"
-        variant="heading"
+        variant={isCompact ? 'subheading' : 'heading'}
         align="center"
-        style={styles.title}
+        style={!isCompact && styles.title}
       >
         {title}
       </Text>
       {message ? (
-        <Text variant="bodyLarge" color="secondaryText" align="center">
+        <Text
+          variant={isCompact ? 'body' : 'bodyLarge'}
+          color="secondaryText"
+          align="center"
+        >
           {message}
         </Text>
       ) : null}
@@ -53,8 +61,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
   },
+  spacious: { paddingVertical: spacing.xl },
   title: { marginTop: spacing.sm },
   actions: {
     minWidth: 240,
