@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const onboarding: Translation<typeof english> = {
   tagline: 'Mga lugar na halal sa buong Pilipinas',
-  guideTitle: 'Gabay, hindi tagasertipika',
+  guideTitle: 'Gabay, hindi tagapagsertipika',
   guideText:
     'Ipinapakita namin ang sinasabi ng bawat lugar at kung saan ito galing. Laging magtanong sa kanila.',
   offlineTitle: 'Gumagana kahit walang signal',
