@@ -2,10 +2,12 @@ package httpapi
 
 import (
 	"context"
+	"errors"
 	"sync"
 	"time"
 
 	"gabayhalal/server/api"
+	"gabayhalal/server/internal/store"
 )
 
 const (
@@ -15,6 +17,7 @@ const (
 )
 
 // SubmissionSink commits all of submissions or none, and skips each id that it already has.
+// Its error wraps store.ErrRowRefused if the values of a submission are the cause.
 type SubmissionSink interface {
 	InsertSubmissions(ctx context.Context, submissions ...*api.Submission) error
 }
@@ -47,7 +50,13 @@ func (writer *batchWriter) commit(submission *api.Submission) error {
 	joined := writer.openBatch
 	joined.submissions = append(joined.submissions, submission)
 	writer.batchMutex.Unlock()
-	return joined.insertOnce()
+
+	err := joined.insertOnce()
+	if errors.Is(err, store.ErrRowRefused) && len(joined.submissions) > 1 {
+		// The refused row may be another request's.
+		return writer.insertBatch(&batch{submissions: []*api.Submission{submission}})
+	}
+	return err
 }
 
 func (writer *batchWriter) insertBatch(pending *batch) error {

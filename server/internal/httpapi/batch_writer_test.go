@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"gabayhalal/server/api"
+	"gabayhalal/server/internal/store"
 )
 
 // alternatingSink is slow enough for batches to form, and fails every second insert.
@@ -59,4 +60,25 @@ func TestConcurrentCommitsShareBoundedBatches(t *testing.T) {
 
 	assert.Greater(t, slices.Max(sink.batchSizes), 1)
 	assert.LessOrEqual(t, slices.Max(sink.batchSizes), maxBatchSize)
+}
+
+// refusingSink fails every insert that includes the id "refused".
+type refusingSink struct{}
+
+func (refusingSink) InsertSubmissions(_ context.Context, submissions ...*api.Submission) error {
+	if slices.ContainsFunc(submissions, func(submission *api.Submission) bool { return submission.ID == "refused" }) {
+		time.Sleep(time.Millisecond)
+		return store.ErrRowRefused
+	}
+	return nil
+}
+
+func TestARefusedRowFailsOnlyItsOwnCommit(t *testing.T) {
+	writer := &batchWriter{sink: refusingSink{}}
+	var group sync.WaitGroup
+	for range maxBatchSize / 2 {
+		group.Go(func() { assert.Error(t, writer.commit(&api.Submission{ID: "refused"})) })
+		group.Go(func() { assert.NoError(t, writer.commit(&api.Submission{ID: "accepted"})) })
+	}
+	group.Wait()
 }

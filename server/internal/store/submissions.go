@@ -2,16 +2,22 @@ package store
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"strings"
 	"time"
 
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm/clause"
 
 	"gabayhalal/server/api"
 	"gabayhalal/server/internal/submission"
 )
+
+// ErrRowRefused is wrapped by InsertSubmissions when PostgreSQL refuses the values of a row.
+var ErrRowRefused = errors.New("the database refused a row")
 
 // sentColumns holds the columns that the client supplies.
 type sentColumns struct {
@@ -45,7 +51,13 @@ func (store *Store) InsertSubmissions(ctx context.Context, submissions ...*api.S
 	}
 	// Two servers that insert the same ids in different orders could deadlock.
 	slices.SortStableFunc(rows, func(first, second sentColumns) int { return strings.Compare(first.ID, second.ID) })
-	return store.db.WithContext(ctx).Table("submissions").Clauses(clause.OnConflict{DoNothing: true}).Create(&rows).Error
+	err := store.db.WithContext(ctx).Table("submissions").Clauses(clause.OnConflict{DoNothing: true}).Create(&rows).Error
+	if refusal, isRefusal := errors.AsType[*pgconn.PgError](err); isRefusal &&
+		(pgerrcode.IsDataException(refusal.Code) || pgerrcode.IsIntegrityConstraintViolation(refusal.Code)) {
+		// The message of a data exception can quote a value, such as the e-mail address.
+		return fmt.Errorf("%w: SQLSTATE %s %s", ErrRowRefused, refusal.Code, refusal.ConstraintName)
+	}
+	return err
 }
 
 // ListSubmissions returns the submissions that have one of statuses, oldest
