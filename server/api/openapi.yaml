@@ -337,8 +337,8 @@ components:
     SubmittedIqamahTime:
       type: object
       description: >-
-        Has exactly one of time and offsetMinutes. It applies to every day, or
-        to Fridays for jumuah.
+        Has exactly one of time and offsetMinutes. It corrects the rule in
+        effect or, without one, applies to every day (Fridays for jumuah).
       required: [prayer]
       properties:
         prayer: { $ref: '#/components/schemas/Prayer' }

@@ -55,6 +55,35 @@ func TestOldCorrectionDoesNotRestoreAWithdrawnBadge(t *testing.T) {
 	assert.Equal(t, []api.Badge{api.BadgeMuslimOwned, api.BadgeVegetarian}, place.Badges)
 }
 
+func TestCorrectionLeavesOneHalalBadge(t *testing.T) {
+	runner := newRunner(t)
+	listed := directorytest.NewPlace("a", func(place *directory.Place) { place.Badges = nil })
+	runner.database.SeedPlaces(t, listed)
+	runner.requireSuccess("publish")
+	require.NoError(t, runner.database.Execute(t, "UPDATE places SET badges = '{all_halal}'"))
+	correction := directorytest.NewCorrection(listed, 1)
+	correction.Payload.Badges = &[]api.Badge{api.BadgeHalalOptions}
+
+	place, _ := runner.approveSubmission(correction)
+
+	assert.Equal(t, []api.Badge{api.BadgeHalalOptions}, place.Badges)
+}
+
+func TestClaimCarriesTheDateOnWhichItWasSent(t *testing.T) {
+	for createdAt, expected := range map[directory.Date]directory.Date{
+		"2027-01-08": "2027-01-08", "2028-01-01": "2027-01-15", "1970-01-01": "2027-01-15",
+	} {
+		t.Run(string(createdAt), func(t *testing.T) {
+			runner, correction := newCorrectionRunner(t)
+			correction.Payload.HalalStatement, correction.CreatedAt = new("No alcohol."), createdAt.Time()
+
+			place, _ := runner.approveSubmission(correction)
+
+			assert.Equal(t, expected, place.SourceCheckedAt)
+		})
+	}
+}
+
 func TestCorrectionOfAnEditedFieldWarns(t *testing.T) {
 	runner, correction := newCorrectionRunner(t)
 	require.NoError(t, runner.database.Execute(t, "UPDATE places SET hours_text = 'Mo 08:00-17:00'"))
@@ -134,6 +163,10 @@ func TestSubmittedIqamahTimes(t *testing.T) {
 		row.ValidFrom, row.ValidTo = validFrom, validTo
 		return row
 	}
+	onDays := func(row directory.IqamahTime, days ...int) directory.IqamahTime {
+		row.Days = days
+		return row
+	}
 	type rows = []directory.IqamahTime
 	fajr := directorytest.NewIqamahTime("a", api.PrayerFajr, "05:20")
 	openEnded, february := newIsha("19:30", "2026-01-01", ""), newIsha("20:00", "2027-02-08", "2027-03-09")
@@ -147,6 +180,15 @@ func TestSubmittedIqamahTimes(t *testing.T) {
 			"a dated row in effect changes instead of the open-ended row", "19:45",
 			rows{openEnded, newIsha("20:00", "2027-01-10", "2027-01-31")},
 			rows{openEnded, newIsha("19:45", "2027-01-10", "2027-01-31")},
+		},
+		{
+			"the row of other weekdays stays", "19:45",
+			rows{onDays(openEnded, 0, 6), onDays(openEnded, 1, 2, 3, 4, 5)},
+			rows{onDays(openEnded, 0, 6), onDays(newIsha("19:45", "2026-01-01", ""), 1, 2, 3, 4, 5)},
+		},
+		{
+			"a row that starts within the week changes", "19:45",
+			rows{newIsha("20:00", "2027-01-18", "2027-01-31")}, rows{newIsha("19:45", "2027-01-18", "2027-01-31")},
 		},
 		{"an implausible time is left out", "07:45", rows{openEnded}, rows{openEnded}},
 	}

@@ -65,6 +65,17 @@ func (row *IqamahTime) GetLastDate() Date {
 	return cmp.Or(row.ValidTo, MaxDate)
 }
 
+// GetDayCount returns the length of the validity range. Where rules overlap, the shorter wins.
+func (row *IqamahTime) GetDayCount() int64 {
+	const secondsPerDay = 24 * 60 * 60
+	return (row.GetLastDate().Time().Unix()-row.ValidFrom.Time().Unix())/secondsPerDay + 1
+}
+
+// AppliesOn reports whether date is within the validity range and on one of Days.
+func (row *IqamahTime) AppliesOn(date Date) bool {
+	return row.ValidFrom <= date && date <= row.GetLastDate() && slices.Contains(row.Days, int(date.Time().Weekday()))
+}
+
 // FormatTime returns the clock time, or the offset as "+5".
 func (row *IqamahTime) FormatTime() string {
 	if row.OffsetMinutes != nil {

@@ -85,7 +85,7 @@ func (proposal *Proposal) mergeChanges(prefilled directory.Place, record *submis
 	}
 
 	place := &proposal.Place
-	place.Badges = mergeLists(prefilled.Badges, submitted.Badges, place.Badges)
+	place.Badges = mergeBadges(prefilled.Badges, submitted.Badges, place.Badges)
 	place.Tags = mergeLists(prefilled.Tags, submitted.Tags, place.Tags)
 
 	normalizedCurrent := *place
@@ -100,6 +100,16 @@ func (proposal *Proposal) mergeChanges(prefilled directory.Place, record *submis
 		}
 		field.Copy(place, &submitted)
 	}
+}
+
+// mergeBadges is mergeLists, except that an added halal badge replaces the other
+// one, which a newer edit may have set.
+func mergeBadges(prefilled, submitted, current []api.Badge) []api.Badge {
+	merged := mergeLists(prefilled, submitted, current)
+	if slices.ContainsFunc(submitted, func(badge api.Badge) bool { return directory.IsHalalBadge(badge) && !slices.Contains(prefilled, badge) }) {
+		return slices.DeleteFunc(merged, func(badge api.Badge) bool { return directory.IsHalalBadge(badge) && !slices.Contains(submitted, badge) })
+	}
+	return merged
 }
 
 // mergeLists applies to current the additions and removals that turn prefilled into submitted.

@@ -11,6 +11,8 @@ import (
 	"gabayhalal/server/internal/submission"
 )
 
+const daysPerWeek = 7
+
 func (proposal *Proposal) applyIqamahTimes(ctx context.Context, database *store.Store, record *submission.Record) error {
 	entries := getValueOr(record.IqamahTimes, nil)
 	if len(entries) == 0 {
@@ -39,36 +41,36 @@ func (proposal *Proposal) applyIqamahTimes(ctx context.Context, database *store.
 			proposal.addWarning("the %s iqamah is left out: %s", row.Prayer, fieldErrors[0])
 			continue
 		}
-		rows = replaceEffectiveRows(rows, row)
+		rows = replaceEffectiveRow(rows, row)
 	}
 	proposal.iqamahTimes = rows
 	proposal.IqamahChanges = directory.DiffIqamahTimes(currentRows, rows)
 	return nil
 }
 
-// replaceEffectiveRows puts submitted in place of the rule that was in effect on
-// submitted.ValidFrom, and gives it that rule's validity range. So a correction
-// to a Ramadan time leaves the rest of the year alone, and the reverse.
-func replaceEffectiveRows(rows []directory.IqamahTime, submitted directory.IqamahTime) []directory.IqamahTime {
-	isCandidate := func(row directory.IqamahTime) bool {
-		return row.Prayer == submitted.Prayer && row.SessionIndex == submitted.SessionIndex &&
-			row.ValidFrom <= submitted.ValidFrom && submitted.ValidFrom <= row.GetLastDate()
-	}
-	candidates := slices.DeleteFunc(slices.Clone(rows), func(row directory.IqamahTime) bool { return !isCandidate(row) })
-	if len(candidates) > 0 {
-		effective := slices.MinFunc(candidates, comparePrecedence)
-		rows = slices.DeleteFunc(rows, func(row directory.IqamahTime) bool {
-			return isCandidate(row) && row.ValidFrom == effective.ValidFrom && row.ValidTo == effective.ValidTo
-		})
-		submitted.ValidFrom, submitted.ValidTo = effective.ValidFrom, effective.ValidTo
+// replaceEffectiveRow gives submitted's time to the rule that the form showed:
+// the first one in effect in the week from submitted.ValidFrom. The rule keeps its
+// dates and weekdays, so a Ramadan or weekend time changes no other. Without such
+// a rule, submitted is added.
+func replaceEffectiveRow(rows []directory.IqamahTime, submitted directory.IqamahTime) []directory.IqamahTime {
+	for dayOffset := range daysPerWeek {
+		date := submitted.ValidFrom.AddDays(dayOffset)
+		var effective *directory.IqamahTime
+		for index, row := range rows {
+			isSameSeries := row.Prayer == submitted.Prayer && row.SessionIndex == submitted.SessionIndex
+			if isSameSeries && row.AppliesOn(date) && (effective == nil || comparePrecedence(row, *effective) < 0) {
+				effective = &rows[index]
+			}
+		}
+		if effective != nil {
+			effective.Time, effective.OffsetMinutes = submitted.Time, submitted.OffsetMinutes
+			return rows
+		}
 	}
 	return append(rows, submitted)
 }
 
 // comparePrecedence sorts the shorter validity range first, then the later validFrom.
 func comparePrecedence(first, second directory.IqamahTime) int {
-	getLength := func(row directory.IqamahTime) int64 {
-		return row.GetLastDate().Time().Unix() - row.ValidFrom.Time().Unix()
-	}
-	return cmp.Or(cmp.Compare(getLength(first), getLength(second)), cmp.Compare(second.ValidFrom, first.ValidFrom))
+	return cmp.Or(cmp.Compare(first.GetDayCount(), second.GetDayCount()), cmp.Compare(second.ValidFrom, first.ValidFrom))
 }

@@ -4,6 +4,7 @@ package review
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"gabayhalal/server/api"
 	"gabayhalal/server/internal/boundary"
@@ -14,6 +15,9 @@ import (
 
 // userSourceLabel is the source of a claim whose submitter names none.
 const userSourceLabel = "User submission"
+
+// maxQueueDelay is the longest plausible time that a submission waits on a phone.
+const maxQueueDelay = 90 * 24 * time.Hour
 
 // Options holds what the editor adds to a submission.
 type Options struct {
@@ -133,7 +137,11 @@ func hasPin(place *directory.Place) bool {
 	return place.Lat != 0 || place.Lng != 0
 }
 
-// getSentDate uses the server's clock, because the device's may be wrong.
+// getSentDate returns the date on which the user pressed Submit, which precedes
+// the arrival if the phone was offline. An implausible device clock is ignored.
 func getSentDate(record *submission.Record) directory.Date {
-	return directory.GetManilaDate(record.ReceivedAt)
+	if delay := record.ReceivedAt.Sub(record.CreatedAt); delay < 0 || delay > maxQueueDelay {
+		return directory.GetManilaDate(record.ReceivedAt)
+	}
+	return directory.GetManilaDate(record.CreatedAt)
 }
