@@ -28,7 +28,7 @@ func newImportIqamahCommand(environment Environment) *cobra.Command {
 	flags.addTo(command)
 	command.Flags().StringVar(&options.PlaceID, "place", "", "the `ID` of the mosque whose calendar the file is")
 	command.Flags().BoolVar(&options.Replace, "replace", false, "delete the other times of each mosque in the file")
-	command.Flags().Func("month", "the `YYYY-MM` of a calendar whose dates are days of the month", func(text string) error {
+	command.Flags().Func("month", "the `YYYY-MM` of the first row, for a calendar whose dates have no year", func(text string) error {
 		options.Month = text
 		if _, err := time.Parse("2006-01", text); err != nil {
 			return errors.New("expected YYYY-MM")

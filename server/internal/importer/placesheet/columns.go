@@ -4,6 +4,7 @@ package placesheet
 import (
 	"slices"
 	"strings"
+	"time"
 
 	"gabayhalal/server/internal/directory"
 	"gabayhalal/server/internal/fold"
@@ -18,18 +19,17 @@ var requiredColumns = []string{"name", "category", "lat", "lng", "sourceLabel", 
 var columnsByAlias = map[string]string{
 	"placeid": "id", "placename": "name", "municipality": "city", "citymunicipality": "city",
 	"latitude": "lat", "longitude": "lng", "lon": "lng", "long": "lng",
-	"phonenumber": "phone", "telephone": "phone", "contactnumber": "phone", "contactno": "phone",
+	"phonenumber": "phone", "telephone": "phone", "contactnumber": "phone", "contactno": "phone", "mobile": "phone",
 	"url": "website", "facebookpage": "facebook", "fb": "facebook", "badge": "badges",
 	"statement": "halalStatement", "source": "sourceLabel", "checkedat": "sourceCheckedAt", "sourcedate": "sourceCheckedAt",
 	"hours": "hoursText", "openinghours": "hoursText", "cuisine": "tags",
-	"updatedat": table.Ignored,
 }
 
 // Read parses the spreadsheet at path.
 func Read(path, sheetName string, diagnostics *diagnostic.List) (*table.Table, error) {
 	return table.Read(path, table.Options{
 		ResolveHeaders:  resolveHeaders,
-		ExpectedHeaders: strings.Join(requiredColumns, ", "),
+		ExpectedHeaders: "id, " + strings.Join(requiredColumns, ", "),
 		Sheet:           sheetName,
 	}, diagnostics)
 }
@@ -43,7 +43,7 @@ func FormatRecords(places []directory.Place) [][]string {
 		for _, field := range directory.Fields {
 			record = append(record, field.Format(place))
 		}
-		records = append(records, append(record, string(place.Status)))
+		records = append(records, append(record, string(place.Status), place.UpdatedAt.Format(time.RFC3339)))
 	}
 	return records
 }
@@ -53,7 +53,7 @@ func listColumns() []string {
 	for _, field := range directory.Fields {
 		columns = append(columns, field.Name)
 	}
-	return append(columns, "status")
+	return append(columns, "status", "updatedAt")
 }
 
 func resolveHeaders(headers []string) []string {

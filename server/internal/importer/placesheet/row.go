@@ -44,7 +44,8 @@ func (reader *rowReader) readPlace(id string) {
 	reader.checkCoordinateOrder()
 	reader.resolveLocation()
 	reader.validate()
-	if reader.stored != nil {
+	if reader.stored != nil && len(directory.DiffPlaces(reader.stored, reader.place)) > 0 {
+		reader.checkOverwrite()
 		reader.warnOfUpdate()
 	}
 }
@@ -102,9 +103,6 @@ func (reader *rowReader) validate() {
 
 func (reader *rowReader) warnOfUpdate() {
 	stored, place := reader.stored, reader.place
-	if len(directory.DiffPlaces(stored, place)) == 0 {
-		return
-	}
 	position := reader.getPosition("")
 	switch {
 	case stored.MergedIntoID != "":

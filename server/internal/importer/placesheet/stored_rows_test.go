@@ -68,3 +68,17 @@ func TestANewClaimWithTheOldSourceGetsAWarning(t *testing.T) {
 	result := planLines(t, newStoredAmina(directory.StatusLive), "id,badges", "amina,all_halal")
 	assert.Equal(t, []string{`row 2, column sourceLabel: the claim changed, but is still attributed to "Site visit" on 2027-01-04`}, result.warnings)
 }
+
+func TestAnOldExportDoesNotRevertANewerEdit(t *testing.T) {
+	stored := newStoredAmina(directory.StatusLive)
+	stored[0].UpdatedAt = directory.Date("2027-01-12").Time()
+	result := planLines(t, stored, "id,phone,updatedAt", "amina,0918 555 0101,2027-01-11T00:00:00Z")
+	require.Len(t, result.errors, 1)
+	assert.Contains(t, result.errors[0], "row 2, column updatedAt: amina was changed at 2027-01-12T00:00:00Z")
+}
+
+func TestAReusedIDDoesNotOverwriteAnotherPlace(t *testing.T) {
+	result := planLines(t, newStoredAmina(directory.StatusLive), "id,"+requiredHeader, "amina,Satti House,food,7.07,125.61,Site visit,2027-01-04")
+	require.Len(t, result.errors, 1)
+	assert.Contains(t, result.errors[0], `"amina" is the id of "Amina's Kitchen"`)
+}

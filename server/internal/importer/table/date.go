@@ -119,6 +119,21 @@ func (parser DateParser) Parse(cell string) (directory.Date, error) {
 	return "", fmt.Errorf("%q is not a date with a day, a month and a year, such as 2027-01-15", cell)
 }
 
+// ParsePartialDate reads a date without a year, such as "1-Feb", "Mon 1" or "2nd".
+// month is 0 if cell has only a day.
+func ParsePartialDate(cell string) (month time.Month, day int, isPartial bool) {
+	text := simplifyDate(cell)
+	if day, err := strconv.Atoi(text); err == nil {
+		return 0, day, day <= 31
+	}
+	for _, layout := range []string{"2 Jan", "2 January", "Jan 2", "January 2"} {
+		if date, err := time.Parse(layout, text); err == nil {
+			return date.Month(), date.Day(), true
+		}
+	}
+	return 0, 0, false
+}
+
 // simplifyDate leaves the day, month and year, separated by single spaces.
 func simplifyDate(cell string) string {
 	words := fold.Words(dateNoise.ReplaceAllString(cell, "$1"))

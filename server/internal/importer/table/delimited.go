@@ -20,6 +20,9 @@ const maxLineBytes = 1 << 20
 var delimiters = []rune{',', ';', '\t', '|'}
 
 func parseDelimited(content []byte, options Options, diagnostics *diagnostic.List) (*Table, error) {
+	if countRecords(content) > input.MaxRowCount+headerSearchRowCount {
+		return nil, input.ErrTooManyRows
+	}
 	text, err := input.DecodeText(content)
 	if err != nil {
 		return nil, err
@@ -42,7 +45,7 @@ func parseDelimited(content []byte, options Options, diagnostics *diagnostic.Lis
 		return nil, err
 	}
 	headerIndex, _ := findHeader(rows, options)
-	rows = joinSubheader(rows[headerIndex:], options)
+	rows = trimToHeader(rows, headerIndex, options)
 	table := newTable(rows, options, diagnostics)
 	columnCount := len(rows[0].cells)
 	for _, row := range table.Rows {
@@ -53,6 +56,19 @@ func parseDelimited(content []byte, options Options, diagnostics *diagnostic.Lis
 		}
 	}
 	return table, nil
+}
+
+// countRecords lets a file past the row limit be refused before it is decoded,
+// which takes seconds. It skips empty records and line breaks within quotes.
+func countRecords(content []byte) int {
+	recordCount, quoteCount := 0, 0
+	for line := range bytes.Lines(content) {
+		quoteCount += bytes.Count(line, []byte(`"`))
+		if quoteCount%2 == 0 && len(bytes.TrimLeft(line, string(delimiters)+"\" \r\n\x00")) > 0 {
+			recordCount++
+		}
+	}
+	return recordCount
 }
 
 // detectDelimiter returns the delimiter that yields the most recognised headers.

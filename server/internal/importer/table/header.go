@@ -20,31 +20,46 @@ func findHeader(rows []Row, options Options) (headerIndex, columnCount int) {
 	return headerIndex, columnCount
 }
 
+// countRecognized counts a repeated column once, since only one can be read.
 func countRecognized(headers []string, options Options) int {
-	return len(slices.DeleteFunc(options.ResolveHeaders(headers), func(column string) bool { return column == "" }))
+	columns := slices.Sorted(slices.Values(options.ResolveHeaders(headers)))
+	columns = slices.CompactFunc(columns, func(first, second string) bool { return first == second && first != Ignored })
+	return len(slices.DeleteFunc(columns, func(column string) bool { return column == "" }))
 }
 
-// joinSubheader joins the header rows[0] with rows[1] when that names more
-// columns, as with "Fajr" above "Adhan" and "Iqamah".
-func joinSubheader(rows []Row, options Options) []Row {
-	if len(rows) < 2 {
-		return rows
+// trimToHeader returns rows from the header rows[headerIndex] on. The header
+// takes in the row below it ("Fajr" above "Adhan" and "Iqamah") or the row above
+// it ("Iqamah" above "Fajr" and "Isha") when that names its columns.
+func trimToHeader(rows []Row, headerIndex int, options Options) []Row {
+	header := rows[headerIndex].cells
+	count := countRecognized(header, options)
+	if headerIndex+1 < len(rows) {
+		if joined := joinHeaders(header, rows[headerIndex+1].cells); countRecognized(joined, options) > count {
+			rows[headerIndex+1].cells = joined
+			return rows[headerIndex+1:]
+		}
 	}
-	header, subheader := rows[0].cells, rows[1].cells
-	joined := make([]string, max(len(header), len(subheader)))
-	copy(joined, header)
+	if headerIndex > 0 {
+		joined := joinHeaders(rows[headerIndex-1].cells, header)
+		if countRecognized(joined, options) >= count && !slices.Equal(options.ResolveHeaders(joined)[:len(header)], options.ResolveHeaders(header)) {
+			rows[headerIndex].cells = joined
+		}
+	}
+	return rows[headerIndex:]
+}
+
+// joinHeaders prefixes each cell of lower with the nearest cell of upper at or left of it.
+func joinHeaders(upper, lower []string) []string {
+	joined := make([]string, max(len(upper), len(lower)))
+	copy(joined, upper)
 	var group string
-	for index, cell := range subheader {
+	for index, cell := range lower {
 		group = cmp.Or(joined[index], group)
 		if cell != "" {
 			joined[index] = strings.TrimSpace(group + " " + cell)
 		}
 	}
-	if countRecognized(joined, options) <= countRecognized(header, options) {
-		return rows
-	}
-	rows[1].cells = joined
-	return rows[1:]
+	return joined
 }
 
 // newTable builds a table whose header is rows[0].
@@ -67,7 +82,28 @@ func newTable(rows []Row, options Options, diagnostics *diagnostic.List) *Table 
 	}
 	// Concatenated files and paginated sheets repeat the header.
 	table.Rows = slices.DeleteFunc(rows[1:], func(row Row) bool { return slices.Equal(row.cells, header.cells) })
+	table.Rows = trimNotes(table.Rows, diagnostics)
 	return table
+}
+
+// trimNotes drops the notes under a table: final rows that follow an empty row
+// and hold several words in one cell.
+func trimNotes(rows []Row, diagnostics *diagnostic.List) []Row {
+	rowCount := len(rows)
+	for index := len(rows) - 1; index > 0 && isNote(rows[index]); index-- {
+		if rows[index].Number > rows[index-1].Number+1 {
+			rowCount = index
+		}
+	}
+	for _, row := range rows[rowCount:] {
+		diagnostics.AddWarning(diagnostic.Position{Row: row.Number}, "%q is a note under the table; it is left out", row.cells[len(row.cells)-1])
+	}
+	return rows[:rowCount]
+}
+
+func isNote(row Row) bool {
+	lastIndex := len(row.cells) - 1
+	return strings.Contains(row.cells[lastIndex], " ") && cmp.Or(row.cells[:lastIndex]...) == ""
 }
 
 func warnOfUnnamedColumn(rows []Row, columnIndex int, diagnostics *diagnostic.List) {

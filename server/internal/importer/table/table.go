@@ -93,7 +93,7 @@ func Read(path string, options Options, diagnostics *diagnostic.List) (*Table, e
 	table, err := parse(content, options, diagnostics)
 	switch {
 	case errors.Is(err, errNoHeader):
-		return nil, fmt.Errorf("%w; expected headers such as %s", err, options.ExpectedHeaders)
+		return nil, fmt.Errorf("%w; expected at least two headers such as %s", err, options.ExpectedHeaders)
 	case err != nil:
 		return nil, err
 	case len(table.Rows) > input.MaxRowCount:

@@ -81,6 +81,16 @@ func TestReadGivesOneResultForEveryLayout(t *testing.T) {
 	}
 }
 
+func TestReadLeavesOutNotesUnderTheTable(t *testing.T) {
+	table, diagnostics := requireRead(t, writeFile(t, "places.csv", "name,city\nSatti,Jolo\nRice House\n\nChecked in January\n,Prepared by the editors\n"))
+	assert.Equal(t, []string{"Satti", "Rice House"}, listColumn(table, "name"))
+	assert.Len(t, diagnostics.Warnings, 2)
+}
+
+func TestCountRecordsSkipsEmptyRowsAndQuotedLineBreaks(t *testing.T) {
+	assert.Equal(t, 2, countRecords([]byte("name,city\r\n,\r\n\r\n\"Rice\nand\nBeef\",Pasay\r\n")))
+}
+
 func TestReadDecodesEveryEncoding(t *testing.T) {
 	for name, fileEncoding := range map[string]encoding.Encoding{
 		"UTF-8":          unicode.UTF8,
@@ -135,7 +145,7 @@ func TestReadReportsAnUnquotedDelimiter(t *testing.T) {
 }
 
 func TestReadRefusesAFileWithoutAHeader(t *testing.T) {
-	assert.EqualError(t, getReadError(writeFile(t, "places.csv", "Satti,Jolo\n")), "no header row was found; expected headers such as name, city")
+	assert.EqualError(t, getReadError(writeFile(t, "places.csv", "Satti,Jolo\n")), "no header row was found; expected at least two headers such as name, city")
 }
 
 func TestReadRefusesAnotherExtension(t *testing.T) {

@@ -80,7 +80,7 @@ func readTableSheet(workbook *excelize.File, archive *zip.Reader, options Option
 		if tableRows != nil {
 			return nil, fmt.Errorf("the sheets %q and %q both hold a table; choose one with --sheet", tableSheet, sheet)
 		}
-		tableRows, tableSheet = joinSubheader(rows[headerIndex:], options), sheet
+		tableRows, tableSheet = trimToHeader(rows, headerIndex, options), sheet
 		if err := fillMergedCells(sheetXML, tableRows[1:]); err != nil {
 			return nil, err
 		}

@@ -2,19 +2,17 @@ package timetable
 
 import (
 	"errors"
-	"fmt"
 	"maps"
 	"slices"
-	"strconv"
+	"strings"
 	"time"
 
 	"gabayhalal/server/api"
 	"gabayhalal/server/internal/directory"
 	"gabayhalal/server/internal/importer/diagnostic"
-	"gabayhalal/server/internal/importer/table"
 )
 
-var dittoMarks = []string{`"`, "''", "”", "“", "〃"}
+var dittoMarks = []string{`"`, "''", "”", "“", "〃", `-"-`, "-do-", "do", "ditto", "same"}
 
 // readCalendar returns one rule for each run of equal times.
 func (reader *sheetReader) readCalendar() []directory.IqamahTime {
@@ -23,7 +21,10 @@ func (reader *sheetReader) readCalendar() []directory.IqamahTime {
 		reader.diagnostics.AddError(diagnostic.Position{}, "%v", err)
 		return nil
 	}
-	dates := reader.readDates()
+	dates := reader.readDates(allSeries)
+	if hasDailyPrayer := allSeries[0].prayer != api.PrayerJumuah; hasDailyPrayer && len(reader.diagnostics.Errors) == 0 {
+		reader.warnOfSkippedDates(dates)
+	}
 	var rules []directory.IqamahTime
 	for _, series := range allSeries {
 		rules = append(rules, collapseRuns(reader.options.PlaceID, series, reader.readSeries(series, dates))...)
@@ -48,42 +49,11 @@ func (reader *sheetReader) checkCalendar(allSeries []series) error {
 	case !reader.sheet.Has("date"):
 		return errors.New("the header has neither a prayer column (rules) nor a date column (calendar)")
 	case len(allSeries) == 0:
-		return errors.New(`the calendar has no iqamah column, such as "Fajr Iqamah"; adhan columns are not read`)
+		return errors.New(`the calendar has no iqamah column, such as "Fajr Iqamah"; adhan columns are not read, and a table with Sunrise but no Iqamah header holds adhan times`)
 	case reader.options.PlaceID == "":
 		return errors.New("the file is a calendar; name its mosque with --place ID")
 	}
 	return reader.checkPlace(reader.options.PlaceID)
-}
-
-// readDates returns the date of each row, which is empty after an error.
-func (reader *sheetReader) readDates() []directory.Date {
-	parser := reader.sheet.NewDateParser(reader.options.DateOrder, reader.diagnostics, "date")
-	dates := make([]directory.Date, len(reader.sheet.Rows))
-	rowNumberByDate := map[directory.Date]int{}
-	for index, row := range reader.sheet.Rows {
-		date, err := reader.parseCalendarDate(reader.sheet.Get(row, "date"), parser)
-		if earlierNumber, isRepeated := rowNumberByDate[date]; err == nil && isRepeated {
-			err = fmt.Errorf("%s is also in row %d", date, earlierNumber)
-		}
-		if err != nil {
-			reader.diagnostics.AddError(diagnostic.Position{Row: row.Number, Column: "date"}, "%v", err)
-			continue
-		}
-		dates[index], rowNumberByDate[date] = date, row.Number
-	}
-	return dates
-}
-
-func (reader *sheetReader) parseCalendarDate(cell string, parser table.DateParser) (directory.Date, error) {
-	day, err := strconv.Atoi(cell)
-	switch {
-	case err != nil || day > 31:
-		return parser.Parse(cell)
-	case reader.options.Month == "":
-		return "", fmt.Errorf("%q is only a day of the month; pass --month YYYY-MM", cell)
-	default:
-		return parser.Parse(fmt.Sprintf("%s-%02d", reader.options.Month, day))
-	}
 }
 
 // readSeries returns the values of one column by date. Jumu'ah counts on Fridays only.
@@ -94,7 +64,7 @@ func (reader *sheetReader) readSeries(series series, dates []directory.Date) map
 	var blankRowNumbers []int
 	for index, row := range reader.sheet.Rows {
 		cell := reader.sheet.GetValue(row, column)
-		if slices.Contains(dittoMarks, cell) && previousCell != "" {
+		if slices.Contains(dittoMarks, strings.ToLower(cell)) && previousCell != "" {
 			cell = previousCell
 		}
 		isFriday := dates[index].Time().Weekday() == time.Friday

@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"regexp"
 	"slices"
-	"strings"
 
 	"gabayhalal/server/api"
 	"gabayhalal/server/internal/fold"
@@ -54,9 +53,16 @@ var ruleColumnsByKey = map[string]string{
 
 var calendarColumnsByKey = map[string]string{
 	"date": "date", "ddate": "date", "gregorian": "date", "gregoriandate": "date", "petsa": "date",
-	"day": table.Ignored, "weekday": table.Ignored, "hijri": table.Ignored, "hijridate": table.Ignored,
-	"sunrise": table.Ignored, "shuruq": table.Ignored, "sunset": table.Ignored, "imsak": table.Ignored,
+	"day": "weekday", "weekday": "weekday",
+	"hijri": table.Ignored, "hijridate": table.Ignored, "ramadan": table.Ignored, "ramadhan": table.Ignored,
+	"sunset": table.Ignored, "imsak": table.Ignored,
 }
+
+var (
+	// monthHeader matches the key of a date column such as "February 2027" or "Feb/Mar".
+	monthHeader   = regexp.MustCompile(`^(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|nov(ember)?|dec(ember)?)+(\d{4})?$`)
+	sunriseHeader = regexp.MustCompile(`^(sunrise|sh[uo]r[uo]+[qk]|syuruk)$`)
+)
 
 // heading is a parsed text that names a prayer.
 type heading struct {
@@ -95,32 +101,55 @@ func resolveHeaders(headers []string) []string {
 }
 
 func resolveCalendarHeaders(headers []string) []string {
-	columns := make([]string, len(headers))
-	headings := make([]heading, len(headers))
+	keys := make([]string, len(headers))
 	for index, header := range headers {
-		key := fold.Key(header)
-		if parsed, found := parseHeading(header); found {
-			headings[index] = parsed
-		} else if marker := strings.TrimSuffix(key, "time"); marker != "" && index > 0 && iqamahMarker.FindString(marker) == marker {
-			// "Fajr, Iqamah, Dhuhr, Iqamah": the column belongs to the prayer on its left.
-			headings[index] = heading{series: headings[index-1].series, isIqamah: true}
-		} else {
-			columns[index] = calendarColumnsByKey[key]
-		}
+		keys[index] = fold.Key(header)
 	}
+	headings := parseHeadings(keys)
+	// A published table of prayer times has a sunrise column and marks no other.
+	isAdhanTable := slices.ContainsFunc(keys, sunriseHeader.MatchString) &&
+		!slices.ContainsFunc(headings, func(parsed heading) bool { return parsed.isIqamah || parsed.isAdhan })
+
+	columns := make([]string, len(headers))
 	for index, parsed := range headings {
 		// Beside an iqamah column, a prayer's bare name is its adhan.
 		hasIqamahColumn := slices.Contains(headings, heading{series: parsed.series, isIqamah: true})
 		switch {
+		case sunriseHeader.MatchString(keys[index]):
+			columns[index] = table.Ignored
 		case parsed.prayer == "":
-		case parsed.isAdhan, hasIqamahColumn && !parsed.isIqamah:
+			columns[index] = calendarColumnsByKey[keys[index]]
+		case isAdhanTable, parsed.isAdhan, hasIqamahColumn && !parsed.isIqamah:
 			columns[index] = table.Ignored
 		default:
 			columns[index] = parsed.String()
 		}
 	}
-	if dayIndex := slices.IndexFunc(headers, func(header string) bool { return fold.Key(header) == "day" }); dayIndex >= 0 && !slices.Contains(columns, "date") {
-		columns[dayIndex] = "date"
+	// Without a date column, the days of the month stand under its name, or else under "Day".
+	for _, index := range []int{slices.IndexFunc(keys, monthHeader.MatchString), slices.Index(keys, "day")} {
+		if index >= 0 && !slices.Contains(columns, "date") {
+			columns[index] = "date"
+		}
+	}
+	// Beside "Weekday", "Day" counts the days of Ramadan.
+	if index := slices.Index(keys, "day"); index >= 0 && columns[index] == "weekday" && slices.Contains(keys, "weekday") {
+		columns[index] = table.Ignored
 	}
 	return columns
+}
+
+// parseHeadings returns the zero heading for a key that names no prayer. In
+// "Fajr, Adhan, Iqamah", a bare marker belongs to the prayer on its left.
+func parseHeadings(keys []string) []heading {
+	headings := make([]heading, len(keys))
+	for index, key := range keys {
+		marker := fillerWords.ReplaceAllString(key, "")
+		isIqamah, isAdhan := iqamahMarker.FindString(marker) == marker, adhanMarker.FindString(marker) == marker
+		if parsed, found := parseHeading(key); found {
+			headings[index] = parsed
+		} else if marker != "" && index > 0 && (isIqamah || isAdhan) {
+			headings[index] = heading{series: headings[index-1].series, isIqamah: isIqamah, isAdhan: isAdhan}
+		}
+	}
+	return headings
 }

@@ -2,7 +2,6 @@ package timetable
 
 import (
 	"slices"
-	"time"
 
 	"gabayhalal/server/internal/directory"
 )
@@ -56,7 +55,7 @@ func trimRule(rule directory.IqamahTime, runs []directory.IqamahTime) []director
 	nextDate := rule.ValidFrom
 	for _, run := range runs {
 		if isSameSeries(rule, run) && run.ValidFrom <= rule.ValidTo && run.ValidTo >= rule.ValidFrom {
-			overridesRun = overridesRun || getDuration(rule) <= getDuration(run)
+			overridesRun = overridesRun || rule.GetDayCount() <= run.GetDayCount()
 			keep(nextDate, run.ValidFrom.AddDays(-1))
 			nextDate = run.ValidTo.AddDays(1)
 		}
@@ -68,13 +67,9 @@ func trimRule(rule directory.IqamahTime, runs []directory.IqamahTime) []director
 	return remainders
 }
 
-func getDuration(rule directory.IqamahTime) time.Duration {
-	return rule.ValidTo.Time().Sub(rule.ValidFrom.Time())
-}
-
 func appliesOnSomeDate(rule directory.IqamahTime) bool {
 	for date := rule.ValidFrom; date <= rule.ValidTo; date = date.AddDays(1) {
-		if slices.Contains(rule.Days, int(date.Time().Weekday())) {
+		if rule.AppliesOn(date) {
 			return true
 		}
 	}

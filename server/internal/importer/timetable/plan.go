@@ -19,7 +19,7 @@ type Options struct {
 	// PlaceID names the mosque of a calendar, or of rules without a placeId.
 	PlaceID   string
 	DateOrder table.DateOrder
-	// Month is YYYY-MM, for a calendar whose dates are days of the month.
+	// Month is the YYYY-MM of the first row, for a calendar whose dates have no year.
 	Month string
 	// Replace deletes the other stored rules of each place in the file.
 	Replace bool

@@ -69,8 +69,11 @@ func TestResolveHeadersReadsIqamahColumnsAndIgnoresAdhanColumns(t *testing.T) {
 	for headers, expected := range map[string]string{
 		"Date,Fajr Adhan,Fajr Iqamah,Zohar Jama'at,Esha,Jumma": "date,-,fajr,dhuhr,isha,jumuah",
 		"d_date,fajr_begins,fajr_jamah,sunrise,asr_jamah":      "date,-,fajr,-,asr",
-		"Date,Day,Fajr,Fajr Iqamah,Maghrib":                    "date,-,-,fajr,maghrib",
+		"Date,Day,Fajr,Fajr Iqamah,Maghrib":                    "date,weekday,-,fajr,maghrib",
 		"Date,Isha Adhan,Isha Jamaat Time,Jumma Time":          "date,-,isha,jumuah",
+		"Date,Fajr,Adhan,Iqamah":                               "date,-,-,fajr",
+		"Ramadan,Day,Feb/Mar 2027,Isha":                        "-,weekday,date,isha",
+		"Day,Weekday,Date,Isha":                                "-,weekday,date,isha",
 		"Day,Subuh,Iqamah,Luhur,Iqamah":                        "date,-,fajr,-,dhuhr",
 		"Date,Jumu'ah 1,2nd Jumu'ah,Jumu'ah Khutbah,Asr Mithl": "date,jumuah,jumuah 2,,",
 	} {
