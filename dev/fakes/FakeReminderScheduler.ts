@@ -7,7 +7,7 @@ import type {
 } from '../../src/ports/ReminderScheduler';
 import type { FakeClock } from './FakeClock';
 
-export type DeliveredAlert = AlertContent &
+type DeliveredAlert = AlertContent &
   Partial<ScheduledAlert> & { deliveredAt: number };
 
 /**

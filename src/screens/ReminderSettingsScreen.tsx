@@ -3,10 +3,7 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
-import {
-  createTimetable,
-  listAvailablePrayers,
-} from '../domain/iqamah/timetable';
+import { listAvailablePrayers } from '../domain/iqamah/timetable';
 import { getDayNumber } from '../domain/manilaTime';
 import { NoTimetableCard } from '../features/iqamah/NoTimetableCard';
 import { DeleteReminderButton } from '../features/reminders/DeleteReminderButton';
@@ -15,6 +12,7 @@ import { useRemindersState } from '../features/reminders/useReminders';
 import { useDirectoryQuery } from '../hooks/useDirectoryQuery';
 import { useNow } from '../hooks/useNow';
 import type { RootScreenProps } from '../navigation/types';
+import { loadTimetable } from '../services/loadTimetable';
 
 export function ReminderSettingsScreen({
   route,
@@ -26,8 +24,9 @@ export function ReminderSettingsScreen({
     ['mosque', route.params.placeId],
     async repository => {
       const place = await repository.getPlace(route.params.placeId);
-      const rows = place ? await repository.getIqamahTimes([place.id]) : [];
-      return place && { place, timetable: createTimetable(place, rows) };
+      return (
+        place && { place, timetable: await loadTimetable(repository, place) }
+      );
     },
     // A directory update must not reset the form.
     { keepsPreviousData: true },

@@ -3,7 +3,7 @@ import { PRAYERS, type Prayer } from '../types';
 
 export const LEAD_MINUTES = { min: 5, max: 60, initial: 15 } as const;
 
-export const reminderSettingsSchema = z.object({
+const reminderSettingsSchema = z.object({
   leadMinutes: z.number().int().min(LEAD_MINUTES.min).max(LEAD_MINUTES.max),
   prayers: z.array(z.enum(PRAYERS)).min(1),
   jumuahSessionIndex: z.number().int().min(0),

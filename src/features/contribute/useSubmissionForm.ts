@@ -5,7 +5,6 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useForm, type FieldErrors, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-
 import { showToast } from '../../components/Toast';
 import { buildSubmissionContent } from '../../domain/submission/content';
 import {
@@ -15,9 +14,9 @@ import {
   type FormValues,
 } from '../../domain/submission/draft';
 import { createFormSchema } from '../../domain/submission/formSchema';
+import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import type { RootStackParamList } from '../../navigation/types';
-import { toastOnFailure } from './toastOnFailure';
 import { useDraftAutosave } from './useDraftAutosave';
 
 function findFirstInvalidField(
@@ -37,6 +36,7 @@ export function useSubmissionForm(
   const { t } = useTranslation();
   const { submissions } = useServices();
   const navigation = useNavigation<StackNavigationProp<RootStackParamList>>();
+  const handleSaveError = useSaveErrorHandler();
   const { prefill } = initialDraft;
   const resolver = useMemo(
     () => zodResolver(createFormSchema(prefill)),
@@ -78,10 +78,9 @@ export function useSubmissionForm(
         ...initialDraft,
         values: formValuesSchema.parse(form.getValues()),
       };
-      const outcome = await toastOnFailure(
-        t,
-        submissions.submit({ content, draft }),
-      );
+      const outcome = await submissions
+        .submit({ content, draft })
+        .catch(handleSaveError);
       isSubmittedRef.current = outcome?.status === 'queued';
       if (outcome?.status === 'limited') {
         setBlockedMinutes(outcome.blockedMinutes);
@@ -96,10 +95,9 @@ export function useSubmissionForm(
   );
 
   function discardDraft() {
-    toastOnFailure(
-      t,
-      submissions.discardDraft(getDraftTarget(initialDraft)).then(onDiscarded),
-    );
+    submissions
+      .discardDraft(getDraftTarget(initialDraft))
+      .then(onDiscarded, handleSaveError);
   }
 
   return {

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
+import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
-import { useRemindersState, useSaveErrorHandler } from './useReminders';
+import { useRemindersState } from './useReminders';
 
 /** Reports removed mosques, a failed sync and an unavailable directory. */
 export function SyncNotices() {

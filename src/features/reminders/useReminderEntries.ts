@@ -1,5 +1,4 @@
 import {
-  createTimetable,
   listAvailablePrayers,
   type Timetable,
 } from '../../domain/iqamah/timetable';
@@ -12,6 +11,7 @@ import type { Reminder } from '../../domain/reminders/reminder';
 import { PRAYERS, type Prayer } from '../../domain/types';
 import { useDirectoryQuery } from '../../hooks/useDirectoryQuery';
 import { useNow } from '../../hooks/useNow';
+import { loadTimetable } from '../../services/loadTimetable';
 
 export interface ReminderEntry {
   reminder: Reminder;
@@ -49,14 +49,14 @@ export function useReminderEntries(reminders: Reminder[]): ReminderEntry[] {
   const { data: timetables } = useDirectoryQuery(
     ['timetables', placeIds],
     async repository => {
-      const places = await repository.getPlaces(placeIds);
-      const rows = await repository.getIqamahTimes(placeIds);
-      return new Map(
-        places.map(place => {
-          const placeRows = rows.filter(row => row.placeId === place.id);
-          return [place.id, createTimetable(place, placeRows)];
-        }),
-      );
+      const timetablesByPlaceId = new Map<string, Timetable>();
+      for (const place of await repository.getPlaces(placeIds)) {
+        timetablesByPlaceId.set(
+          place.id,
+          await loadTimetable(repository, place),
+        );
+      }
+      return timetablesByPlaceId;
     },
     { keepsPreviousData: true },
   );

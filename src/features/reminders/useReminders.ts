@@ -2,20 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showToast } from '../../components/Toast';
 import type { Reminder } from '../../domain/reminders/reminder';
+import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 
 export function useRemindersState() {
   return useStore(useServices().reminders.store);
-}
-
-/** Returns a handler for a failed edit, which records it and tells the user. */
-export function useSaveErrorHandler(): (error: unknown) => void {
-  const { t } = useTranslation();
-  const { reportError } = useServices();
-  return error => {
-    reportError(error);
-    showToast(t('common.saveFailed'), { icon: 'alert-circle' });
-  };
 }
 
 /** Returns a function that deletes a reminder and offers to undo it. */

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/Toast';
 import type { ReminderSettings } from '../../domain/reminders/reminder';
 import type { Place } from '../../domain/types';
+import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
-import { useRemindersState, useSaveErrorHandler } from './useReminders';
+import { useRemindersState } from './useReminders';
 
 /**
  * Saves `settings` and goes back. When notifications are denied the screen

@@ -21,7 +21,7 @@ import {
 import { createReminderRecords, type RemovedMosque } from './reminderRecords';
 import { cancelOtherAlerts } from './scheduleAlerts';
 
-export interface RemindersState {
+interface RemindersState {
   /** False until the stored reminders have been read, or the read has failed. */
   isLoaded: boolean;
   reminders: Reminder[];
@@ -163,5 +163,3 @@ export function createRemindersService(dependencies: Dependencies) {
       scheduler.subscribeToTaps(listener),
   };
 }
-
-export type RemindersService = ReturnType<typeof createRemindersService>;

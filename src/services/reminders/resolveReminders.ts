@@ -1,7 +1,7 @@
-import { createTimetable } from '../../domain/iqamah/timetable';
 import type { ReminderWithTimetable } from '../../domain/reminders/plannedAlert';
 import type { Reminder } from '../../domain/reminders/reminder';
 import type { DirectoryService } from '../directoryService';
+import { loadTimetable } from '../loadTimetable';
 
 export interface ResolvedReminders {
   /** One for each mosque, with its current id and name. */
@@ -36,10 +36,9 @@ export async function resolveReminders(
         ...new Set([...duplicate.prayers, ...reminder.prayers]),
       ];
     } else {
-      const rows = await repository.getIqamahTimes([place.id]);
       targets.set(place.id, {
         reminder: { ...reminder, placeId: place.id, placeName: place.name },
-        timetable: createTimetable(place, rows),
+        timetable: await loadTimetable(repository, place),
       });
     }
   }

@@ -12,10 +12,10 @@ import { Text } from '../../../components/Text';
 import type { Submission } from '../../../domain/submission/queue';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
+import { useSaveErrorHandler } from '../../../hooks/useSaveErrorHandler';
 import { useServices } from '../../../hooks/useServices';
 import type { Tone } from '../../../styles/colors';
 import { spacing } from '../../../styles/tokens';
-import { toastOnFailure } from '../toastOnFailure';
 import { describeStatus, formatAge } from './submissionLabels';
 
 const STATUS_TONES: Record<Submission['status'], Tone> = {
@@ -33,6 +33,7 @@ export function SubmissionCard({ item }: Props) {
   const { t } = useTranslation();
   const { submissions } = useServices();
   const navigation = useNavigation();
+  const handleSaveError = useSaveErrorHandler();
   const now = useNow();
   const isOnline = useIsOnline();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -51,7 +52,7 @@ export function SubmissionCard({ item }: Props) {
 
   function deleteItem() {
     setIsDeleting(false);
-    toastOnFailure(t, submissions.deleteSubmission(id));
+    submissions.deleteSubmission(id).catch(handleSaveError);
   }
 
   return (
@@ -90,7 +91,9 @@ export function SubmissionCard({ item }: Props) {
             icon="refresh-cw"
             variant={status === 'failed' ? 'primary' : 'secondary'}
             {...getActionLabels('retry')}
-            onPress={() => toastOnFailure(t, submissions.retrySubmission(id))}
+            onPress={() =>
+              submissions.retrySubmission(id).catch(handleSaveError)
+            }
             style={styles.action}
           />
           {status === 'failed' && (
