@@ -60,6 +60,7 @@ async function prepareNotification(
       showTimestamp: true,
       smallIcon: 'ic_notification',
       style: { type: AndroidStyle.BIGTEXT, text: body },
+      timeoutAfter: content.displayDurationMs,
       ...sound,
     },
     ios: { interruptionLevel: 'timeSensitive', ...sound },

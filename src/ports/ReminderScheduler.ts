@@ -11,6 +11,8 @@ export interface AlertContent {
   channelName: string;
   /** The place that a tap opens. */
   placeId?: string;
+  /** Android removes the displayed notification after this time. */
+  displayDurationMs?: number;
 }
 
 export interface ScheduledAlert extends AlertContent {

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import { isPhoneOnManilaTime } from '../../domain/reminders/phoneTimeZone';
 import type { PlannedAlert } from '../../domain/reminders/plannedAlert';
@@ -7,6 +8,10 @@ import type {
   ScheduledAlert,
 } from '../../ports/ReminderScheduler';
 import type { RemovedMosque } from './reminderRecords';
+
+// Android drops the new notifications of an app that is displaying 50, so
+// alerts that the user never clears must not accumulate.
+const DISPLAY_DURATION_MS = 12 * millisecondsInHour;
 
 function getChannel(t: TFunction, sound: boolean) {
   const channelName = sound
@@ -36,6 +41,7 @@ export function createScheduledAlert(
     body: bodyParts.filter(Boolean).join(' · '),
     ...getChannel(t, reminder.sound),
     placeId: reminder.placeId,
+    displayDurationMs: isLastOneShot ? undefined : DISPLAY_DURATION_MS,
     reminderId: reminder.id,
     prayer: iqamah.prayer,
     fireAt,

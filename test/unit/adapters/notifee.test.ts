@@ -135,6 +135,14 @@ describe('scheduling on Android', () => {
     });
   });
 
+  test('removes a displayed alert after its display duration', async () => {
+    const { notification } = await loadAdapters('android').scheduleAlert({
+      displayDurationMs: 60_000,
+    });
+
+    expect(notification.android.timeoutAfter).toBe(60_000);
+  });
+
   test("escapes a mosque's name, which Notifee renders as HTML", async () => {
     const { notification } = await loadAdapters('android').scheduleAlert({
       body: '<b>A & B',
