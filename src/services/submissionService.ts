@@ -14,6 +14,7 @@ import {
   getRecentTimes,
   submissionSchema,
   type Submission,
+  type UnsentSubmission,
 } from '../domain/submission/queue';
 import type { KeyValueStorage } from '../ports/KeyValueStorage';
 import { createStoredList } from '../storage/storedRecord';
@@ -35,11 +36,31 @@ type SubmitOutcome =
   | { status: 'queued'; isOnline: boolean }
   | { status: 'limited'; blockedMinutes: number };
 
+/**
+ * An item that failed by timeout may have reached the server. Submitting it
+ * unchanged therefore keeps its id, which the server stores only once.
+ */
+function selectSubmissionId(
+  content: SubmissionContent,
+  replacedItem: UnsentSubmission | undefined,
+): string {
+  if (replacedItem) {
+    const { id, createdAt } = replacedItem.body;
+    if (
+      JSON.stringify({ id, ...content, createdAt }) ===
+      JSON.stringify(replacedItem.body)
+    ) {
+      return id;
+    }
+  }
+  return createUuid();
+}
+
 function createQueuedItem(
+  id: string,
   { content, draft }: SubmitRequest,
   createdAt: number,
 ): Submission {
-  const id = createUuid();
   return {
     id,
     kind: content.kind,
@@ -78,10 +99,16 @@ export function createSubmissionService(dependencies: Dependencies) {
       return { status: 'limited', blockedMinutes };
     }
     const replacedId = request.draft.replacedSubmissionId;
-    await queue.update(items => [
-      ...items.filter(item => item.id !== replacedId || item.status === 'sent'),
-      createQueuedItem(request, now),
-    ]);
+    await queue.update(items => {
+      const replacedItem = items
+        .filter(item => item.status !== 'sent')
+        .find(item => item.id === replacedId);
+      const id = selectSubmissionId(request.content, replacedItem);
+      return [
+        ...items.filter(item => item !== replacedItem),
+        createQueuedItem(id, request, now),
+      ];
+    });
     // The item is stored, so a later failed write must not report a failure.
     await discardDraft(getDraftTarget(request.draft)).catch(reportError);
     await submitTimes.update(times => [...times, now]).catch(reportError);

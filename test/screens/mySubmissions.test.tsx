@@ -77,6 +77,17 @@ describe('a refused item', () => {
     expect(app.device.server.submissions.has(refusedItem!.id)).toBe(false);
   });
 
+  it('keeps its id when its edit changes nothing', async () => {
+    const [refusedItem] = app.services.submissions.store.getState();
+    await pressButton('Edit: Pastil sa Kanto');
+
+    await pressButton('Submit');
+
+    expect([...app.device.server.submissions.keys()]).toEqual([
+      refusedItem!.id,
+    ]);
+  });
+
   it('is deleted after a confirmation', async () => {
     await pressButton('Delete: Pastil sa Kanto');
 
