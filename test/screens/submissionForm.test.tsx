@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, TextInput } from 'react-native';
+import { AccessibilityInfo, Keyboard, TextInput } from 'react-native';
 
 import { layOutMaps } from '../helpers/map';
 import { pressButton } from '../helpers/pressButton';
@@ -21,6 +21,14 @@ function getSentBodies() {
 beforeEach(async () => {
   app = await renderApp();
   await pressButton('Add');
+});
+
+it('closes the keyboard, which would cover the hours sheet', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressButton('Choose days and times');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 describe('errors', () => {
@@ -183,6 +191,13 @@ describe('the hours sheet', () => {
       'Mo-Sa 08:00-21:30',
     );
     expect(screen.getByText(/Mon – Sat: 8:00 AM – 9:30 PM/)).toBeOnTheScreen();
+  });
+
+  it('offers a keyboard with the letters of AM and PM', () => {
+    expect(screen.getByLabelText('Closes')).toHaveProp(
+      'keyboardType',
+      'numbers-and-punctuation',
+    );
   });
 
   it('asks for a missing time', async () => {

@@ -1,14 +1,23 @@
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.,; ]?([0-5]\d)(?::00)?)? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
 
+/** Philippine signs write noon and midnight as "12nn" and "12mn". */
+function normalizeTimeText(text: string): string {
+  return text
+    .trim()
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/^(12\D?(?:\d\d)? ?)(?:nn|noon)$/, '$1pm')
+    .replace(/^(12\D?(?:\d\d)? ?)(?:mn|midnight)$/, '$1am')
+    .replace(/^24(?:\D?00)?$/, '00:00');
+}
+
 /**
  * Returns each minute of the day that `text` can mean: two for "7.30", one for
  * "730pm" or "19:30", and none for text that is not a time.
  */
 export function parseTypedTime(text: string): number[] {
-  const match = TIME_PATTERN.exec(
-    text.trim().toLowerCase().replace(/\s+/g, ' '),
-  );
+  const match = TIME_PATTERN.exec(normalizeTimeText(text));
   if (!match) {
     return [];
   }

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -52,7 +52,10 @@ export function SubmissionForm({
   );
   const discardAction = {
     label: t('contribute.draft.discard'),
-    onPress: () => setIsDiscarding(true),
+    onPress() {
+      Keyboard.dismiss();
+      setIsDiscarding(true);
+    },
   };
   const canChangeTarget = mode !== 'edit';
 

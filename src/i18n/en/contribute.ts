@@ -79,7 +79,6 @@ export const contribute = {
   iqamah: {
     intro:
       'When the congregation starts, not the adhan. Fill in those you know.',
-    session: '{{prayer}} {{number}}',
     modes: { fixed: 'Clock time', offset: 'Min after adhan' },
     switchMode: '{{prayer}}: {{mode}}. Switch',
     example: 'e.g. {{value}}',

@@ -84,7 +84,6 @@ export const contribute: Translation<typeof english> = {
   iqamah: {
     intro:
       'Kung kailan nagsisimula ang jama’ah, hindi ang adhan. Ilagay ang mga alam mo.',
-    session: '{{prayer}} {{number}}',
     modes: { fixed: 'Takdang oras', offset: 'Min mula adhan' },
     switchMode: '{{prayer}}: {{mode}}. Palitan',
     example: 'hal. {{value}}',

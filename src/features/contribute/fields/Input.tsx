@@ -1,6 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import {
-  Platform,
   TextInput,
   useWindowDimensions,
   type TextInputProps,
@@ -10,10 +9,6 @@ import { fonts, sizes, spacing, typography } from '../../../styles/tokens';
 import { InputBox } from './InputBox';
 
 const MAX_FONT_SCALE = 2;
-
-/** Digits and a separator. Android has no keypad that includes a colon. */
-export const TIME_KEYBOARD_TYPE =
-  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
 
 /** Returns the width that shows "12:30 PM" at the phone's text size. */
 export function useTimeInputWidth(): number {

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { groupEqualDays } from '../../../domain/openingHours/dayGroups';
 import { parseOpeningHours } from '../../../domain/openingHours/parseOpeningHours';
@@ -41,7 +42,10 @@ export function HoursField() {
         isCompact
         icon="clock"
         label={t('contribute.hours.choose')}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsSheetVisible(true);
+        }}
       />
       <HoursSheet
         // The sheet keeps what was typed in it until the field changes.

@@ -6,7 +6,7 @@ import { formatClockTime, formatShortWeekday } from '../../../i18n/formatter';
 import { spacing } from '../../../styles/tokens';
 import { ChipRow } from '../fields/ChipRow';
 import { Field } from '../fields/Field';
-import { Input, TIME_KEYBOARD_TYPE, useTimeInputWidth } from '../fields/Input';
+import { Input, useTimeInputWidth } from '../fields/Input';
 import { parseInputTimes, type PeriodInput } from './periodInputs';
 
 const EXAMPLE_TIMES = { opens: '8:00 AM', closes: '9:00 PM' };
@@ -50,7 +50,8 @@ export function PeriodEditor({ input, showsErrors, onChange }: Props) {
             label={label}
             value={input[`${bound}Text`]}
             placeholder={example}
-            keyboardType={TIME_KEYBOARD_TYPE}
+            // AM and PM need letters. Android shows its text keyboard.
+            keyboardType="numbers-and-punctuation"
             autoCorrect={false}
             isInvalid={isInvalid}
             onChangeText={setText}

@@ -1,5 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -13,8 +14,13 @@ import type { Prayer } from '../../../domain/types';
 import { formatClockTime } from '../../../i18n/formatter';
 import { createThemedStyles } from '../../../styles/theme';
 import { radii, sizes, spacing } from '../../../styles/tokens';
-import { TIME_KEYBOARD_TYPE } from '../fields/Input';
 import { TextField } from '../fields/TextField';
+
+/** An iqamah needs no AM or PM. Android has no keypad that includes a colon. */
+const TIME_KEYPAD =
+  Platform.OS === 'android'
+    ? ({ type: 'decimal-pad', separator: '.' } as const)
+    : ({ type: 'numbers-and-punctuation', separator: ':' } as const);
 
 const EXAMPLE_OFFSET = '10';
 const EXAMPLE_TIMES: Record<Prayer, string> = {
@@ -46,14 +52,10 @@ export function IqamahField({
   const { prayer, sessionIndex, mode } = entry;
   const isFixed = mode === 'fixed';
   const { earliest, latest } = getPlausibleRange(prayer);
-  const prayerName = t(`common.prayers.${prayer}`);
   const label =
     sessionIndex === 0
-      ? prayerName
-      : t('contribute.iqamah.session', {
-          prayer: prayerName,
-          number: sessionIndex + 1,
-        });
+      ? t(`common.prayers.${prayer}`)
+      : t('iqamah.session', { number: sessionIndex + 1 });
   const modeLabel = t(`contribute.iqamah.modes.${mode}`);
 
   function formatText(text: string): string {
@@ -78,9 +80,11 @@ export function IqamahField({
       nextName={hasNextField ? `iqamahEntries.${index + 1}.text` : undefined}
       label={label}
       placeholder={t('contribute.iqamah.example', {
-        value: isFixed ? EXAMPLE_TIMES[prayer] : EXAMPLE_OFFSET,
+        value: isFixed
+          ? EXAMPLE_TIMES[prayer].replace(':', TIME_KEYPAD.separator)
+          : EXAMPLE_OFFSET,
       })}
-      keyboardType={isFixed ? TIME_KEYBOARD_TYPE : 'number-pad'}
+      keyboardType={isFixed ? TIME_KEYPAD.type : 'number-pad'}
       autoCorrect={false}
       formatText={formatText}
       errorValues={{
@@ -121,7 +125,6 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: spacing.xs + 2,
     margin: spacing.xs,
-
     paddingHorizontal: spacing.md,
     borderRadius: radii.input - spacing.xs,
     backgroundColor: colors.surface,
