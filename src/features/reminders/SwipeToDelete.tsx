@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -9,6 +9,7 @@ import { createThemedStyles } from '../../styles/theme';
 import { radii, shadows, spacing } from '../../styles/tokens';
 
 const BUTTON_WIDTH = 96;
+const HAS_NATIVE_DRIVER = Platform.select({ native: true, default: false });
 
 interface Props {
   /** The accessible label of the Delete button. */
@@ -39,7 +40,7 @@ export function SwipeToDelete({ label, onDelete, children }: Props) {
     <View style={styles.shadow}>
       <Swipeable
         overshootRight={false}
-        useNativeAnimations={false}
+        useNativeAnimations={HAS_NATIVE_DRIVER}
         renderRightActions={renderDeleteButton}
         containerStyle={styles.container}
         childrenContainerStyle={styles.card}
