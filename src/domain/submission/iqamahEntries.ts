@@ -9,7 +9,7 @@ type SubmittedIqamahTime = NonNullable<SubmissionBody['iqamahTimes']>[number];
 export const MAX_OFFSET_MINUTES = constraints.OffsetMinutes.maximum;
 export const MAX_SESSION_INDEX = constraints.SessionIndex.maximum;
 
-// The ranges that the server requires of a time before it is published.
+// The server's PlausibleClockRanges. A test keeps the two tables equal.
 const PLAUSIBLE_RANGES: Record<Prayer, [string, string]> = {
   fajr: ['03:00', '07:00'],
   dhuhr: ['11:00', '15:30'],
