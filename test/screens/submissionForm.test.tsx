@@ -142,7 +142,7 @@ it('sends fixed, offset and second Jumu’ah times', async () => {
   await typeInto('Isha', '7.30');
   await pressButton('Maghrib: Clock time. Switch');
   await typeInto('Maghrib', '5');
-  await pressButton('Add another Jumu’ah');
+  await pressButton("Add another Jumu'ah");
   await typeInto("Jumu'ah 2", '115');
 
   await consentAndSubmit();

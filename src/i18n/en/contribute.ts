@@ -68,7 +68,8 @@ export const contribute = {
     iqamahTime: 'Enter a time from {{earliest}} to {{latest}}',
     iqamahOffset: 'Enter 0 to {{max}} minutes',
     source: 'Say where you saw or heard this',
-    phone: 'Use the format 0917 555 0100 or +63 917 555 0100',
+    phone:
+      'Use the format 0917\u00a0555\u00a00100 or +63\u00a0917\u00a0555\u00a00100',
     link: 'Enter a link that starts with https://',
     facebook: 'Enter an https link such as facebook.com/amina',
     email: 'Enter an e-mail such as name@example.com',
@@ -83,7 +84,7 @@ export const contribute = {
     switchMode: '{{prayer}}: {{mode}}. Switch',
     example: 'e.g. {{value}}',
     keptTime: 'The listed time stays. To remove it, say so in the note.',
-    addSession: 'Add another Jumu’ah',
+    addSession: "Add another Jumu'ah",
   },
   hours: {
     choose: 'Choose days and times',

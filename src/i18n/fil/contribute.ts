@@ -4,7 +4,7 @@ import type { Translation } from '../Translation';
 export const contribute: Translation<typeof english> = {
   titles: {
     new: 'Magdagdag ng lugar',
-    correction: 'Itama ang lugar',
+    correction: 'Iwasto ang lugar',
     edit: 'Baguhin ang isinumite',
     history: 'Mga isinumite',
   },
@@ -15,9 +15,9 @@ export const contribute: Translation<typeof english> = {
     report: 'Ano ang nagbago?',
     place: 'Ang lugar',
     iqamah: 'Mga oras ng iqamah',
-    claims: 'Ang sabi nito tungkol sa sarili',
-    location: 'Kung nasaan ito',
-    contact: 'Kontak at oras',
+    claims: 'Mga pahayag ng lugar',
+    location: 'Lokasyon',
+    contact: 'Contact at oras',
     editor: 'Para sa editor',
   },
   reports: {
@@ -37,8 +37,8 @@ export const contribute: Translation<typeof english> = {
     phone: 'Telepono',
     website: 'Website',
     facebook: 'Facebook page',
-    hoursText: 'Oras ng pagbubukas',
-    note: 'Tala',
+    hoursText: 'Mga oras na bukas',
+    note: 'Mensahe',
     email: 'Iyong e-mail',
   },
   placeholders: {
@@ -73,13 +73,14 @@ export const contribute: Translation<typeof english> = {
     iqamahTime: 'Maglagay ng oras mula {{earliest}} hanggang {{latest}}',
     iqamahOffset: 'Maglagay ng 0 hanggang {{max}} minuto',
     source: 'Sabihin kung saan mo ito nakita o narinig',
-    phone: 'Gamitin ang anyong 0917 555 0100 o +63 917 555 0100',
+    phone:
+      'Sundin ang format na 0917\u00a0555\u00a00100 o +63\u00a0917\u00a0555\u00a00100',
     link: 'Maglagay ng link na nagsisimula sa https://',
     facebook: 'Maglagay ng https link gaya ng facebook.com/amina',
     email: 'Maglagay ng e-mail gaya ng name@example.com',
     consent: 'Lagyan ng tsek ang kahon para maipadala ito',
     tooLong: 'Hanggang {{max, grouped}} karakter lamang',
-    unchanged: 'Magbago ng detalye, o ilarawan dito ang problema',
+    unchanged: 'Baguhin ang isang detalye, o ilarawan dito ang problema',
   },
   iqamah: {
     intro:
@@ -88,8 +89,8 @@ export const contribute: Translation<typeof english> = {
     switchMode: '{{prayer}}: {{mode}}. Palitan',
     example: 'hal. {{value}}',
     keptTime:
-      'Mananatili ang nakalistang oras. Para alisin ito, sabihin sa tala.',
-    addSession: 'Magdagdag ng Jumu’ah',
+      'Mananatili ang nakalistang oras. Para alisin ito, sabihin sa mensahe.',
+    addSession: "Magdagdag ng Jumu'ah",
   },
   hours: {
     choose: 'Pumili ng araw at oras',
@@ -107,16 +108,16 @@ export const contribute: Translation<typeof english> = {
       'Kailangan ng direktoryo para magwasto. Puwede ka nang magdagdag ng bagong lugar.',
     title: 'Aling lugar?',
     search: 'Pangalan o lungsod',
-    prompt: 'Hanapin ang lugar na kailangang itama.',
+    prompt: 'Hanapin ang lugar na kailangang iwasto.',
     noMatch: 'Walang tumugmang lugar',
     noMatchMessage: 'Suriin ang baybay, o idagdag ito bilang bagong lugar.',
     addNew: 'Magdagdag ng bagong lugar',
-    more: 'Dagdagan ang tina-type para makita ang iba pang lugar.',
+    more: 'Kumpletuhin ang pangalan para makita ang iba pang lugar.',
     change: 'Pumili ng ibang lugar',
   },
   similar: {
     title: 'Nakalista na ba ito?',
-    message: 'I-tap ang lugar para itama na lang ito.',
+    message: 'I-tap ang lugar para iwasto na lang ito.',
     dismiss: 'Ibang lugar ito',
   },
   draft: {
@@ -126,7 +127,8 @@ export const contribute: Translation<typeof english> = {
     discardTitle: 'Itapon ang draft na ito?',
     discardMessage: 'Mabubura ang inilagay mo rito.',
     confirmDiscard: 'Itapon',
-    saveFailed: 'Hindi na-save ang draft. Magbakante ng storage bago umalis.',
+    saveFailed:
+      'Hindi na-save ang draft. Magbawas ng laman ng telepono bago umalis.',
     untitled: 'Lugar na walang pangalan',
     status: 'Draft',
     tapToResume: 'I-tap para ituloy',
@@ -148,7 +150,7 @@ export const contribute: Translation<typeof english> = {
   toasts: {
     queued: 'Ipapadala kapag online na',
     sent: 'Salamat — susuriin ito ng editor',
-    delayed: 'Abala ang server. Susubukan ulit maya-maya',
+    delayed: 'Busy ang server. Susubukan ulit maya-maya',
     failed: 'Hindi naipadala ang {{name}}',
   },
   history: {
@@ -160,13 +162,13 @@ export const contribute: Translation<typeof english> = {
       queued: 'Nakapila',
       sending: 'Ipinapadala',
       sent: 'Naipadala',
-      failed: 'Nabigo',
+      failed: 'Pumalya',
     },
     waitingForNetwork:
       'Naka-save sa teleponong ito hanggang magkaroon ng koneksyon.',
     onItsWay: 'Papunta na sa mga editor.',
     nextAttempt:
-      'Hindi nakarating ang subok {{attempt}} sa {{max}}. Uulitin pagkalipas ng {{minutes}} min.',
+      'Hindi nakarating ({{attempt}} sa {{max}} na subok). Uulitin pagkalipas ng {{minutes}} min.',
     received:
       'Nasa mga editor na ito. Kapag inaprubahan, lalabas ito sa update ng direktoryo.',
     failures: {

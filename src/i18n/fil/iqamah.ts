@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 
 export const iqamah: Translation<typeof english> = {
   iqamahAt: 'Iqamah ng {{prayer}} nang {{time}}',
-  badge: 'Iqamah ng {{prayer}} {{time}}',
+  badge: 'Iqamah ng {{prayer}}, {{time}}',
   titleToday: 'Iqamah ngayon',
   titleOnDay: 'Iqamah, {{day}}',
   philippineTime: 'Oras sa Pilipinas',

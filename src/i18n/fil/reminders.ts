@@ -15,10 +15,10 @@ export const reminders: Translation<typeof english> = {
   },
   test: {
     action: 'Subukan ang abiso',
-    title: 'Pagsubok ng abiso',
+    title: 'Test na abiso',
     body: 'Ganito ang magiging hitsura ng mga paalala mo sa iqamah.',
-    sent: 'Naipadala ang pagsubok',
-    failed: 'Hindi naipadala ang pagsubok',
+    sent: 'Naipadala ang test na abiso',
+    failed: 'Hindi naipadala ang test na abiso',
   },
   empty: {
     title: 'Wala pang paalala',
@@ -27,7 +27,7 @@ export const reminders: Translation<typeof english> = {
     action: 'Humanap ng masjid',
   },
   next: 'Susunod na paalala · {{when}}',
-  lead: '{{minutes}} min bago',
+  lead: '{{minutes}} min bago ang iqamah',
   noUpcomingTimes: 'Walang susunod na oras ng iqamah',
   edit: 'Baguhin ang paalala',
   editHint: 'Binubuksan ang mga setting ng paalala',
@@ -42,8 +42,7 @@ export const reminders: Translation<typeof english> = {
     limited: 'Nakatakda ang mga abiso hanggang {{date}}, {{time}}',
     limitedHint: 'Buksan ang app bago iyon para madugtungan ang mga ito.',
     failed: 'May mga abisong hindi naitakda',
-    failedHint:
-      'Maaaring may paalalang hindi dumating hangga’t hindi ito ayos.',
+    failedHint: 'Baka may paalalang hindi dumating hangga’t hindi ito naaayos.',
     noDirectory: 'Hindi makuha ang mga oras ng iqamah',
     noDirectoryHint:
       'Darating pa rin ang mga nakatakdang abiso. Kumonekta para ma-download muli ang direktoryo.',
