@@ -6,6 +6,7 @@ import { useForm, type FieldErrors, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { showToast } from '../../components/Toast';
+import { useSaveErrorHandler } from '../../components/useSaveErrorHandler';
 import { buildSubmissionContent } from '../../domain/submission/content';
 import {
   formValuesSchema,
@@ -14,7 +15,6 @@ import {
   type FormValues,
 } from '../../domain/submission/draft';
 import { createFormSchema } from '../../domain/submission/formSchema';
-import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import type { RootStackParamList } from '../../navigation/types';
 import { useDraftAutosave } from './useDraftAutosave';
@@ -84,7 +84,7 @@ export function useSubmissionForm(
       isSubmittedRef.current = outcome?.status === 'queued';
       if (outcome?.status === 'limited') {
         setBlockedMinutes(outcome.blockedMinutes);
-      } else if (outcome) {
+      } else if (outcome?.status === 'queued') {
         navigation.popTo('MySubmissions');
         if (!outcome.isOnline) {
           showToast(t('contribute.toasts.queued'), { icon: 'cloud-off' });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
-import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
+import { useSaveErrorHandler } from '../../components/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import { useRemindersState } from './useReminders';
 

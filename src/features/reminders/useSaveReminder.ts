@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/Toast';
+import { useSaveErrorHandler } from '../../components/useSaveErrorHandler';
 import type { ReminderSettings } from '../../domain/reminders/reminder';
 import type { Place } from '../../domain/types';
-import { useSaveErrorHandler } from '../../hooks/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import { useRemindersState } from './useReminders';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/Toast';
-import { useServices } from './useServices';
+import { useServices } from '../hooks/useServices';
+import { showToast } from './Toast';
 
 /** Returns a handler for a failed write, which logs it and tells the user. */
 export function useSaveErrorHandler(): (error: unknown) => void {
