@@ -1,22 +1,21 @@
 import path from 'node:path';
 
-// A development build loads fast and keeps React's warnings.
-const VITE_CONFIG = {
-  configFile: path.resolve(__dirname, '../vite.config.mts'),
-  mode: 'development',
-};
+const configFile = path.resolve(__dirname, '../vite.config.mts');
 
-export async function buildPreview(): Promise<void> {
-  process.env.NODE_ENV = 'development';
+/** A development build keeps React's warnings. */
+export async function buildPreview(
+  mode: 'development' | 'production' = 'development',
+): Promise<void> {
+  process.env.NODE_ENV = mode;
   const { build } = await import('vite');
-  await build({ ...VITE_CONFIG, logLevel: 'error' });
+  await build({ configFile, mode, logLevel: 'error' });
 }
 
 /** Serves the output of `buildPreview` on a free port. */
 export async function servePreview(apiBaseUrl?: string) {
   const { preview } = await import('vite');
   const server = await preview({
-    ...VITE_CONFIG,
+    configFile,
     logLevel: 'silent',
     preview: { port: 0 },
     server: { proxy: { '/api/': { target: apiBaseUrl } } },
