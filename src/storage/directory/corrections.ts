@@ -49,7 +49,8 @@ async function findReplacements(
   if (
     word.length < MIN_WORD_LENGTH ||
     word.length > MAX_WORD_LENGTH ||
-    /^\d+$/.test(word)
+    /^\d+$/.test(word) ||
+    LISTED_PHRASES.has(word)
   ) {
     return [];
   }

@@ -15,12 +15,18 @@ export interface MatchExpressions {
   all: string;
 }
 
+const PLURAL_WORD = /^([a-z]{3,}[^s])s$/;
+
 function formatTerm(term: QueryTerm, isPrefix: boolean): string {
   // Words hold only letters and digits, so quoting makes any of them plain text.
   const alternatives = [
     `"${term.text}"${isPrefix ? '*' : ''}`,
     ...term.variants.map(variant => `"${variant}"`),
   ];
+  const singular = PLURAL_WORD.exec(term.text)?.[1];
+  if (isPrefix && singular) {
+    alternatives.push(`"${singular}"`);
+  }
   if (term.category) {
     alternatives.push(`category:"${term.category}"`);
   }

@@ -1,5 +1,6 @@
 import type { PlaceFilter, PlaceQuery } from '../../domain/directory';
 import { splitQueryWords } from '../../domain/search/queryTerms';
+import { STOP_WORDS } from '../../domain/search/variants';
 import type { SqlReader } from '../../ports/SqlDatabase';
 import { listCorrections } from './corrections';
 import {
@@ -7,6 +8,10 @@ import {
   type MatchExpressions,
 } from './matchExpressions';
 import { buildMatchSelection, buildSelection, countRows } from './selection';
+
+const MIN_NAME_WORD_COUNT = 2;
+/** Matches the incomplete name "masjid al". */
+const ENDS_IN_PARTICLE = / \S{1,2}$/;
 
 interface ResolvedQuery {
   /** Absent when the text has no word. */
@@ -24,29 +29,52 @@ async function hasMatch(
   return (await database.query(`SELECT 1 ${sql} LIMIT 1`, params)).length > 0;
 }
 
-/** Prefers a correction that starts a name to one that only matches. */
+/** Returns the first of `texts` that has a match in `tier`. */
+async function findAlternative(
+  database: SqlReader,
+  filter: PlaceFilter,
+  texts: string[],
+  tier: keyof MatchExpressions,
+): Promise<ResolvedQuery | undefined> {
+  for (const correctedText of texts) {
+    const match = buildMatchExpressions(correctedText.split(' '));
+    if (await hasMatch(database, filter, match[tier])) {
+      const selection = buildMatchSelection(filter, match.all);
+      const totalCount = await countRows(database, selection);
+      return { match, correctedText, totalCount };
+    }
+  }
+  return undefined;
+}
+
+/** Returns the leading parts of `words` that could be a name, longest first. */
+function listTruncations(words: string[]): string[] {
+  return words
+    .map((_word, index) => words.slice(0, words.length - 1 - index))
+    .filter(
+      part =>
+        part.length >= MIN_NAME_WORD_COUNT &&
+        !part.some(word => STOP_WORDS.includes(word)),
+    )
+    .map(part => part.join(' '))
+    .filter(text => !ENDS_IN_PARTICLE.test(text));
+}
+
+/**
+ * Tries a typo in a name, a typo in any word, and then a name that is followed by
+ * words which its listing lacks, as in "golden mosque quiapo".
+ */
 async function correctQuery(
   database: SqlReader,
   filter: PlaceFilter,
   words: string[],
 ): Promise<ResolvedQuery | undefined> {
-  const candidates = (await listCorrections(database, words)).map(text => ({
-    correctedText: text,
-    match: buildMatchExpressions(text.split(' ')),
-  }));
-  for (const tier of ['nameStart', 'all'] as const) {
-    for (const { match, correctedText } of candidates) {
-      if (await hasMatch(database, filter, match[tier])) {
-        const selection = buildMatchSelection(filter, match.all);
-        return {
-          match,
-          correctedText,
-          totalCount: await countRows(database, selection),
-        };
-      }
-    }
-  }
-  return undefined;
+  const corrections = await listCorrections(database, words);
+  return (
+    (await findAlternative(database, filter, corrections, 'nameStart')) ??
+    (await findAlternative(database, filter, corrections, 'exact')) ??
+    findAlternative(database, filter, listTruncations(words), 'nameStart')
+  );
 }
 
 /** Decides what the query's text matches. The list and the map both start here. */

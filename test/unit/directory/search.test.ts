@@ -62,6 +62,10 @@ test.each([
   ['tiula itum', 'Lola Ina'],
   ['guesthouse', 'Reef Lodge'],
   ['tuluyan sa cebu', 'Reef Lodge'],
+  ['best place to stay in cebu, philippines', 'Reef Lodge'],
+  ['nearest prayer space cebu', 'Islamic Center'],
+  ['saan may masjid sa cebu', 'Islamic Center'],
+  ['shawarmas', 'Doner Stop'],
 ])('"%s" finds only %s, without a correction', async (text, expectedName) => {
   const page = await search(text);
   expect(page.places.map(place => place.name)).toEqual([expectedName]);
@@ -119,6 +123,37 @@ test.each([
 ])('corrects "%s" to "%s"', async (text, expectedText, expectedName) => {
   expect((await search(text)).correctedText).toBe(expectedText);
   expect(await findNames(text)).toContain(expectedName);
+});
+
+test('drops the words after a name that its listing lacks', async () => {
+  expect(await search('golden mosque binondo')).toMatchObject({
+    correctedText: 'golden mosque',
+    places: [{ name: 'Golden Mosque' }, { name: 'Abaca Crafts' }],
+  });
+});
+
+test('does not answer a category in an unlisted town with the whole category', async () => {
+  expect(await findNames('mosque in boracay')).toEqual([]);
+});
+
+test('a corrected word must match whole, not as a prefix', async () => {
+  // "ina" is a word of another place, and only begins "Inabanga".
+  const directory = await setUpDirectory(
+    buildSnapshot([
+      buildMosque({ name: 'Ina Mosque' }),
+      buildMosque({ name: 'Salam Mosque', city: 'Inabanga' }),
+    ]),
+  );
+
+  expect(await listAllPlaces(directory.repository, 'inn salam')).toEqual([]);
+});
+
+test('does not correct a listed word that no place has', async () => {
+  const directory = await setUpDirectory(
+    buildSnapshot([buildMosque({ name: 'Moat Mosque' })]),
+  );
+
+  expect(await listAllPlaces(directory.repository, 'meat')).toEqual([]);
 });
 
 test('does not correct a word that only the filters exclude', async () => {
