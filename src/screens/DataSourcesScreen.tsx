@@ -4,8 +4,9 @@ import { ListCard } from '../components/ListCard';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { CreditRow } from '../features/settings/CreditRow';
-import { DATA_CREDITS, SOFTWARE_CREDITS } from '../features/settings/credits';
+import { DATA_CREDITS } from '../features/settings/credits';
 import { PageHero } from '../features/settings/PageHero';
+import { SoftwareLicenses } from '../features/settings/SoftwareLicenses';
 import { spacing } from '../styles/tokens';
 
 export function DataSourcesScreen() {
@@ -34,11 +35,7 @@ export function DataSourcesScreen() {
       >
         {t('settings.sources.software')}
       </Text>
-      <ListCard>
-        {SOFTWARE_CREDITS.map(({ license, ...credit }) => (
-          <CreditRow key={license} title={license} {...credit} />
-        ))}
-      </ListCard>
+      <SoftwareLicenses />
     </Screen>
   );
 }

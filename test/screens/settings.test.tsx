@@ -173,3 +173,14 @@ describe('Delete all my data', () => {
     expect(services.savedPlaces.store.getState()).toEqual([]);
   });
 });
+
+it('carries the copyright notice and the terms of a bundled library', async () => {
+  await openSettings();
+  await pressButton('Data sources');
+
+  await pressButton(/^ISC/);
+
+  expect(screen.getByText('supercluster')).toBeOnTheScreen();
+  expect(screen.getByText(/Copyright.*Mapbox/)).toBeOnTheScreen();
+  expect(screen.getByText(/Permission to use, copy, modify/)).toBeOnTheScreen();
+});

@@ -53,6 +53,13 @@ export const scenes: Scene[] = [
     prepare: openFromSettings('settings.sources.title'),
   },
   {
+    name: 'settings-license',
+    async prepare({ navigate, page }) {
+      await navigate('DataSources');
+      await page.getByRole('button', { name: 'ISC' }).click();
+    },
+  },
+  {
     name: 'settings-crash-log-empty',
     prepare: openFromSettings('settings.crashLog.title'),
   },

@@ -76,9 +76,7 @@ export function DirectoryCard() {
           {...OUTCOME_NOTICES[outcome]}
           title={t(`settings.directory.${outcome}`)}
           message={
-            failure && date
-              ? t('settings.directory.usingSaved', { date })
-              : undefined
+            failure && date ? t('browse.savedDirectory', { date }) : undefined
           }
         />
       )}

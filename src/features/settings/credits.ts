@@ -23,27 +23,3 @@ export const DATA_CREDITS = [
     url: 'https://www.mapbox.com/about/maps/',
   },
 ] as const;
-
-export const SOFTWARE_CREDITS = [
-  {
-    license: 'SIL Open Font License 1.1',
-    notice: 'Nunito, © 2014 The Nunito Project Authors',
-    url: 'https://openfontlicense.org',
-  },
-  {
-    license: 'MIT License',
-    notice:
-      'React, React Native, React Navigation, Adhan, Async Storage, date-fns, Feather icons, FlashList, i18next, libphonenumber-js, Nitro SQLite, React Hook Form, React Native SVG, rnmapbox/maps, TanStack Query, Zod, Zustand',
-    url: 'https://opensource.org/license/mit',
-  },
-  {
-    license: 'Apache License 2.0',
-    notice: 'Material Design Icons, Notifee',
-    url: 'https://www.apache.org/licenses/LICENSE-2.0',
-  },
-  {
-    license: 'ISC License',
-    notice: 'Supercluster',
-    url: 'https://opensource.org/license/isc-license-txt',
-  },
-] as const;

@@ -14,7 +14,6 @@ export const settings = {
     offline: 'You’re offline. Connect and try again.',
     failed: 'Couldn’t update. Try again later.',
     storage_full: 'Not enough space. Free some storage and try again.',
-    usingSaved: 'Using saved directory ({{date}})',
   },
   submissions: {
     title: 'My submissions',
@@ -119,6 +118,8 @@ export const settings = {
     headline: 'Built on open data',
     summary:
       'Every listing names its own source. Editors and people like you add the rest.',
+    componentCount_one: '{{count}} component',
+    componentCount_other: '{{count}} components',
     software: 'Open-source licences',
     places: 'Places',
     boundaries: 'City and province boundaries',

@@ -17,7 +17,6 @@ export const settings: Translation<typeof english> = {
     offline: 'Offline ka. Kumonekta at subukan ulit.',
     failed: 'Hindi makapag-update ngayon. Subukan ulit mamaya.',
     storage_full: 'Kulang ang storage. Magbakante at subukan ulit.',
-    usingSaved: 'Gamit ang naka-save na direktoryo ({{date}})',
   },
   submissions: {
     title: 'Mga isinumite ko',
@@ -122,6 +121,8 @@ export const settings: Translation<typeof english> = {
     headline: 'Mula sa open data',
     summary:
       'Nakasulat sa bawat lugar ang pinagmulan nito. Ang mga editor at mga tulad mo ang nagdaragdag ng iba pa.',
+    componentCount_one: '{{count}} bahagi',
+    componentCount_other: '{{count}} bahagi',
     software: 'Mga lisensyang open source',
     places: 'Mga lugar',
     boundaries: 'Hangganan ng mga lungsod at probinsya',
