@@ -1,11 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { formatLocality } from '../domain/locality';
+import { hasHalalClaim } from '../domain/placeClaims';
 import type { Place } from '../domain/types';
 import { OpenStatus } from '../features/hours/OpenStatus';
 import { NextIqamahBadge } from '../features/iqamah/NextIqamahBadge';
 import { useDistanceText } from '../hooks/useDistanceText';
 import { createThemedStyles } from '../styles/theme';
 import { radii, shadows, spacing } from '../styles/tokens';
+import { Badge } from './Badge';
 import { CategoryTile } from './CategoryTile';
 import { ClaimBadge } from './ClaimBadge';
 import { Text } from './Text';
@@ -16,11 +19,14 @@ const TILE_SIZE = 52;
 interface Props {
   place: Place;
   onPress(): void;
+  /** Omits the tile and the hours, and keeps each text on one line. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A place as a card. Screen readers take its label from its texts. */
-export function PlaceRow({ place, onPress, style }: Props) {
+export function PlaceRow({ place, onPress, isCompact, style }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const distanceText = useDistanceText(place);
   return (
@@ -29,10 +35,16 @@ export function PlaceRow({ place, onPress, style }: Props) {
       onPress={() => onPress()}
       style={[styles.card, style]}
     >
-      <CategoryTile category={place.category} size={TILE_SIZE} />
+      {!isCompact && (
+        <CategoryTile category={place.category} size={TILE_SIZE} />
+      )}
       <View style={styles.content}>
         <View style={styles.titleRow}>
-          <Text variant="rowTitle" numberOfLines={3} style={styles.name}>
+          <Text
+            variant="rowTitle"
+            numberOfLines={isCompact ? 1 : 3}
+            style={styles.name}
+          >
             {place.name}
           </Text>
           {distanceText && (
@@ -41,11 +53,19 @@ export function PlaceRow({ place, onPress, style }: Props) {
             </Text>
           )}
         </View>
-        <Text variant="caption" color="secondaryText">
+        <Text
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={isCompact ? 1 : undefined}
+        >
           {formatLocality(place)}
         </Text>
-        <OpenStatus place={place} />
+        {!isCompact && <OpenStatus place={place} />}
         <View style={styles.badges}>
+          {/* Being listed must not read as a claim. */}
+          {place.category === 'food' && !hasHalalClaim(place) && (
+            <Badge label={t('detail.noClaim')} />
+          )}
           {place.badges.map(badge => (
             <ClaimBadge key={badge} badge={badge} />
           ))}

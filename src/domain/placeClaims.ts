@@ -11,6 +11,10 @@ export function findHalalBadge(
   return place.badges.find(badge => HALAL_BADGES.includes(badge));
 }
 
+export function hasHalalClaim(place: Place): boolean {
+  return Boolean(place.halalStatement || findHalalBadge(place));
+}
+
 /** Reports whether the source was last checked over a year before `now`. */
 export function isSourceStale(place: Place, now: number): boolean {
   return getDayNumber(now) - parseIsoDate(place.sourceCheckedAt) > daysInYear;

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../components/Button';
@@ -15,6 +16,9 @@ import { useDirectoryQuery } from '../hooks/useDirectoryQuery';
 import { useServices } from '../hooks/useServices';
 import type { RootScreenProps } from '../navigation/types';
 
+/** The scroll offset in points at which the hero's name passes under the header. */
+const NAME_SCROLL_OFFSET = 110;
+
 export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
   const { t } = useTranslation();
   const { shareText } = useExternalActions();
@@ -22,6 +26,7 @@ export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
   const { status, isUpdating } = useStore(directory.store);
   const hasDirectory = status === 'ready';
   const { placeId } = route.params;
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const {
     data: place,
     isPending,
@@ -37,6 +42,10 @@ export function PlaceDetailScreen({ route }: RootScreenProps<'PlaceDetail'>) {
   if (place) {
     return (
       <Screen
+        title={isNameHidden ? place.name : undefined}
+        onScroll={({ nativeEvent }) =>
+          setIsNameHidden(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
+        }
         headerActions={
           <>
             <IconButton

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 import { createServices } from '../../src/services/createServices';
 import { buildPlace, buildSnapshot } from '../factories/directory';
-import { getRowNames, typeSearch } from '../helpers/browse';
+import { getRowNames, getRowTexts, typeSearch } from '../helpers/browse';
 import { createTestDevice, type TestDevice } from '../helpers/createTestDevice';
 import { pressButton } from '../helpers/pressButton';
 import { advanceTimers, launchApp, renderApp } from '../helpers/renderApp';
@@ -95,4 +95,18 @@ test('loads the next page at the end of the list', async () => {
   await advanceTimers();
 
   expect(list.props.data).toEqual(places);
+});
+
+it('marks a food row whose source makes no halal claim', async () => {
+  await renderApp({
+    snapshot: buildSnapshot([
+      buildPlace({ name: 'Claimed', badges: ['halal_options'] }),
+      buildPlace({ name: 'Unclaimed', badges: ['muslim_owned'] }),
+    ]),
+  });
+
+  expect(getRowTexts().map(texts => texts.includes('No halal claim'))).toEqual([
+    false,
+    true,
+  ]);
 });

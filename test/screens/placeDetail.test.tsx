@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Place } from '../../src/domain/types';
 import { buildMosque, buildPlace, buildSnapshot } from '../factories/directory';
 import { openDetail } from '../helpers/openDetail';
@@ -224,4 +224,17 @@ describe('states', () => {
       screen.getByRole('heading', { name: 'Ranao Palapa Kitchen' }),
     ).toBeOnTheScreen();
   });
+});
+
+it('names the place in the header once the hero has scrolled away', async () => {
+  await openDetail({ name: 'Satti Corner' });
+  const getHeadings = () =>
+    screen.getAllByRole('heading', { name: 'Satti Corner' });
+  expect(getHeadings()).toHaveLength(1);
+
+  fireEvent.scroll(screen.getByText('Suggest a correction'), {
+    nativeEvent: { contentOffset: { y: 300 } },
+  });
+
+  expect(getHeadings()).toHaveLength(2);
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { useExternalActions } from '../../components/useExternalActions';
 import {
@@ -44,6 +45,16 @@ export function PlaceActions({ place }: Props) {
       `tel:${number}`,
       t('detail.dialerFailed', { number: formatPhoneNumber(number) }),
       number,
+    );
+  }
+
+  if (!firstNumber && !website && !facebook) {
+    return (
+      <Button
+        icon="navigation"
+        label={t('detail.actions.directions')}
+        onPress={openDirections}
+      />
     );
   }
 

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { isSourceStale } from '../../domain/placeClaims';
+import { hasHalalClaim, isSourceStale } from '../../domain/placeClaims';
 import type { Place } from '../../domain/types';
 import { useNow } from '../../hooks/useNow';
 import { MosqueTimes } from '../iqamah/MosqueTimes';
 import { NearbyPlaces } from './NearbyPlaces';
 import { PlaceActions } from './PlaceActions';
 import { PlaceHero } from './PlaceHero';
-import { formatSource, getStatement } from './placeLabels';
+import { formatSource } from './placeLabels';
 import { StatementCard } from './StatementCard';
 import { VisitCard } from './VisitCard';
 
@@ -23,7 +23,7 @@ export function PlaceDetails({ place }: Props) {
   const navigation = useNavigation();
   const now = useNow();
   const isMosque = place.category === 'mosque';
-  const hasStatementCard = !isMosque || Boolean(getStatement(t, place));
+  const hasStatementCard = !isMosque || hasHalalClaim(place);
 
   function openCorrectionForm() {
     navigation.navigate('SubmissionForm', { placeId: place.id });

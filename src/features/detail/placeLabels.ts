@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { parseIsoDate } from '../../domain/manilaTime';
-import { findHalalBadge } from '../../domain/placeClaims';
+import { findHalalBadge, hasHalalClaim } from '../../domain/placeClaims';
 import { buildMapUrl } from '../../domain/placeLinks';
 import type { Place } from '../../domain/types';
 import { formatDate } from '../../i18n/formatter';
@@ -52,7 +52,7 @@ function buildClaimLines(t: TFunction, place: Place): string[] {
   return [
     badgeLabels.join(' · '),
     place.halalStatement ? `“${place.halalStatement}”` : '',
-    getStatement(t, place) ? '' : t('detail.noClaim'),
+    hasHalalClaim(place) ? '' : t('detail.noClaim'),
     formatSource(t, place),
     t('detail.footer'),
   ];
