@@ -43,3 +43,9 @@ export interface PlacePage {
   /** Set when `text` matched nothing and this text was searched instead. */
   correctedText?: string;
 }
+
+/** Identifies what the user chose: the time of "Open now" advances by itself. */
+export function getQueryKey(query: PlaceQuery): string {
+  const hours = typeof query.hours === 'object' ? 'open' : query.hours;
+  return JSON.stringify({ ...query, hours });
+}

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { MapPoint } from '../domain/map/MapPoint';
 import type { Camera, Size } from '../domain/map/projection';
+import type { Coordinates } from '../domain/types';
 
 /** `style` leaves nothing to draw on; `tiles` leaves gaps in the base map. */
 export type MapLoadFailure = 'style' | 'tiles';
@@ -12,6 +13,8 @@ export interface MapViewProps {
   points: MapPoint[];
   /** Drawn enlarged and above the clusters. It need not be one of `points`. */
   selectedPoint?: MapPoint;
+  /** Drawn as a dot. It must not move the camera or reach the provider's servers. */
+  userPosition?: Coordinates;
   /** The view moves to each new value. */
   camera: Camera;
   /** False for a still picture that takes no gestures. */

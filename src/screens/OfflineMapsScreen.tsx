@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -7,6 +6,7 @@ import { EmptyState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
+import { BrowseButton } from '../features/detail/BrowseButton';
 import { PackList } from '../features/map/packs/PackList';
 import { ProvinceList } from '../features/map/packs/ProvinceList';
 import { useDirectoryQuery } from '../hooks/useDirectoryQuery';
@@ -15,7 +15,7 @@ import { useServices } from '../hooks/useServices';
 
 export function OfflineMapsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const { offlineMaps } = useServices();
   const isOnline = useIsOnline();
   const scrollRef = useRef<ScrollView>(null);
@@ -46,12 +46,7 @@ export function OfflineMapsScreen() {
           title={t(`map.offline.${state}Title`)}
           message={t(`map.offline.${state}Message`)}
         >
-          <Button
-            label={t('map.offline.browse')}
-            onPress={() =>
-              navigation.navigate('Tabs', { screen: 'Browse' }, { pop: true })
-            }
-          />
+          <BrowseButton />
         </EmptyState>
       );
     }

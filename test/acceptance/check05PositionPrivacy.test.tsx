@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Coordinates } from '../../src/domain/types';
-import { pressControl, pressNearMe, typeSearch } from '../helpers/browse';
+import { pressNearMe, typeSearch } from '../helpers/browse';
 import { layOutMaps } from '../helpers/map';
-import { pressButton } from '../helpers/pressButton';
+import { pressButton, pressControl } from '../helpers/pressButton';
 import { advanceTimers, renderApp } from '../helpers/renderApp';
 
 /** Uses Near me with the map, a search, Detail and an update. Returns all that left memory. */

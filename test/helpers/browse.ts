@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { pressControl } from './pressButton';
 import { advanceTimers } from './renderApp';
 
 export function getSearchField() {
@@ -8,14 +9,6 @@ export function getSearchField() {
 export async function typeSearch(text: string): Promise<void> {
   fireEvent(getSearchField(), 'focus');
   fireEvent.changeText(getSearchField(), text);
-  await advanceTimers();
-}
-
-export async function pressControl(
-  role: 'checkbox' | 'radio' | 'switch',
-  name: string | RegExp,
-): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
   await advanceTimers();
 }
 

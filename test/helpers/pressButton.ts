@@ -1,8 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTimers } from './renderApp';
 
-/** Presses the button with the accessible name `name` and renders the result. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
+/** Presses the control with the accessible name `name` and renders the result. */
+export async function pressControl(
+  role: 'button' | 'checkbox' | 'radio' | 'switch',
+  name: string | RegExp,
+): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
   await advanceTimers();
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
 }

@@ -1,13 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildMosque, buildPlace, buildSnapshot } from '../factories/directory';
-import {
-  getRowNames,
-  pressControl,
-  pressNearMe,
-  typeSearch,
-} from '../helpers/browse';
+import { getRowNames, pressNearMe, typeSearch } from '../helpers/browse';
 import { layOutMaps } from '../helpers/map';
-import { pressButton } from '../helpers/pressButton';
+import { pressButton, pressControl } from '../helpers/pressButton';
 import { advanceTimers, renderApp } from '../helpers/renderApp';
 
 const CEBU = {

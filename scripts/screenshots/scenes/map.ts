@@ -51,6 +51,15 @@ const openOfflineMaps = ({ navigate }: SceneContext) => navigate('OfflineMaps');
 export const scenes: Scene[] = [
   { name: 'map-country', prepare: openMap },
   {
+    name: 'map-near-me',
+    async prepare(context) {
+      await searchOnMap(context, 'manila');
+      await context.page
+        .getByRole('switch', { name: context.t('browse.nearMe.label') })
+        .click();
+    },
+  },
+  {
     name: 'map-mini-card',
     async prepare(context) {
       await searchOnMap(context, 'manila');
@@ -97,7 +106,13 @@ export const scenes: Scene[] = [
     async prepare(context) {
       const { page, t } = context;
       await openPinPicker(context, 'Cebu');
-      await pressButton(context, t('map.pin.confirm'));
+      const confirmButton = page.getByRole('button', {
+        name: t('map.pin.confirm'),
+      });
+      while (await confirmButton.isDisabled()) {
+        await pressButton(context, t('map.zoomIn'));
+      }
+      await confirmButton.click();
       await scrollToCenter(page.getByTestId('map-frame').last());
     },
   },

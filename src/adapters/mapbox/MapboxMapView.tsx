@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { COUNTRY_BOUNDS, MAX_ZOOM, MIN_ZOOM } from '../../domain/map/camera';
 import { MapPin } from '../../features/map/MapPin';
+import { PositionDot } from '../../features/map/PositionDot';
 import type { MapViewProps } from '../../ports/MapView';
 import { useIsDarkTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
@@ -21,6 +22,7 @@ const ATTRIBUTION_POSITION = { bottom: spacing.xs, right: spacing.xs };
 export function MapboxMapView({
   points,
   selectedPoint,
+  userPosition,
   camera,
   isInteractive,
   onCameraChange,
@@ -76,6 +78,16 @@ export function MapboxMapView({
           onCameraChange={onCameraChange}
           onSelect={onSelect}
         />
+      )}
+      {/* Mapbox's own location puck would read the position by itself. */}
+      {userPosition && (
+        <Mapbox.MarkerView
+          coordinate={[userPosition.lng, userPosition.lat]}
+          allowOverlap
+          pointerEvents="none"
+        >
+          <PositionDot />
+        </Mapbox.MarkerView>
       )}
       {selectedPoint && (
         <Mapbox.MarkerView

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { Logo } from '../../components/Logo';
 import { SearchField } from '../../components/SearchField';
 import { useServices } from '../../hooks/useServices';
 import { sizes } from '../../styles/tokens';
-import { useRememberSearch } from './useRememberSearch';
+import { useSubmitSearch } from './useSubmitSearch';
 
 interface Props {
   /** Replaces the logo with a button that closes the recent searches. */
@@ -17,13 +16,7 @@ export function BrowseSearchBar({ isClosable }: Props) {
   const { t } = useTranslation();
   const { browse } = useServices();
   const inputText = useStore(browse.store, state => state.inputText);
-  const rememberSearch = useRememberSearch();
-
-  function finishTyping(text: string) {
-    browse.submitText(text);
-    rememberSearch();
-    Keyboard.dismiss();
-  }
+  const submitSearch = useSubmitSearch();
 
   return (
     <SearchField
@@ -34,14 +27,14 @@ export function BrowseSearchBar({ isClosable }: Props) {
       onFocus={() => browse.setIsTyping(true)}
       // An empty field stays active, because a tap on a recent search can blur it.
       onBlur={() => inputText !== '' && browse.setIsTyping(false)}
-      onSubmitEditing={() => finishTyping(inputText)}
+      onSubmitEditing={() => submitSearch(inputText)}
       leading={
         isClosable ? (
           <IconButton
             icon="arrow-left"
             variant="filled"
             label={t('browse.closeSearch')}
-            onPress={() => finishTyping('')}
+            onPress={() => submitSearch('')}
           />
         ) : (
           <Logo size={sizes.touchTarget} />

@@ -11,6 +11,7 @@ import { findProvinces } from '../../domain/search/findProvinces';
 import type { Province } from '../../domain/types';
 import { useDirectoryQuery } from '../../hooks/useDirectoryQuery';
 import { useServices } from '../../hooks/useServices';
+import { useTowns } from '../../hooks/useTowns';
 import { formatCount } from '../../i18n/formatter';
 import { spacing } from '../../styles/tokens';
 import { LocationOffNotice } from './LocationOffNotice';
@@ -33,9 +34,7 @@ export function ProvinceSheet({ query, locationOffReason, onClose }: Props) {
     repository => repository.getProvinceCounts(countryQuery),
     { keepsPreviousData: true },
   );
-  const { data: towns = [] } = useDirectoryQuery(['towns'], repository =>
-    repository.getTowns(),
-  );
+  const towns = useTowns();
 
   const countsByProvince = new Map(
     counts.map(({ name, placeCount }) => [name, placeCount]),

@@ -11,7 +11,7 @@ import { showToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../hooks/useServices';
 import { sizes, spacing } from '../../styles/tokens';
-import { useRememberSearch } from './useRememberSearch';
+import { useSubmitSearch } from './useSubmitSearch';
 import { useSuggestedSearches } from './useSuggestedSearches';
 
 export function RecentSearches() {
@@ -19,7 +19,7 @@ export function RecentSearches() {
   const { browse, recentSearches, reportError } = useServices();
   const searches = useStore(recentSearches.store);
   const suggestions = useSuggestedSearches();
-  const rememberSearch = useRememberSearch();
+  const submitSearch = useSubmitSearch();
 
   useEffect(() => {
     recentSearches.load().catch(reportError);
@@ -33,12 +33,6 @@ export function RecentSearches() {
     });
     return () => subscription.remove();
   }, [browse]);
-
-  function runSearch(text: string) {
-    browse.submitText(text);
-    rememberSearch();
-    Keyboard.dismiss();
-  }
 
   function showSaveError() {
     showToast(t('common.saveFailed'), { icon: 'alert-circle' });
@@ -67,7 +61,7 @@ export function RecentSearches() {
               <View key={text} style={styles.row}>
                 <Touchable
                   aria-label={text}
-                  onPress={() => runSearch(text)}
+                  onPress={() => submitSearch(text)}
                   style={styles.search}
                 >
                   <Icon name="clock" size={18} color="secondaryText" />
@@ -106,7 +100,7 @@ export function RecentSearches() {
               icon="search"
               isCompact
               label={text}
-              onPress={() => runSearch(text)}
+              onPress={() => submitSearch(text)}
             />
           ))}
         </View>

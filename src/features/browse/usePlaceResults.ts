@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { PlaceQuery } from '../../domain/directory';
+import { getQueryKey, type PlaceQuery } from '../../domain/directory';
 import { useServices } from '../../hooks/useServices';
 
 const PAGE_SIZE = 30;
@@ -18,10 +18,7 @@ export function usePlaceResults(query: PlaceQuery) {
   // pages instead of returning the list to its first page.
   const openAt =
     typeof query.hours === 'object' ? query.hours.openAt : undefined;
-  const listKey = JSON.stringify({
-    ...query,
-    hours: openAt ? 'open' : query.hours,
-  });
+  const listKey = getQueryKey(query);
 
   const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } =
     useInfiniteQuery({

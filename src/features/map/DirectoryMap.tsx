@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import type { PlaceQuery } from '../../domain/directory';
+import { getQueryKey, type PlaceQuery } from '../../domain/directory';
 import { useDirectoryQuery } from '../../hooks/useDirectoryQuery';
 import { createThemedStyles, useColors } from '../../styles/theme';
 import { PlacesMap } from './PlacesMap';
@@ -10,12 +10,6 @@ import { useLayoutSize } from './useLayoutSize';
 
 interface Props {
   query: PlaceQuery;
-}
-
-/** Identifies what the user chose. The time of "open now" advances by itself. */
-function getFilterKey(filter: PlaceQuery): string {
-  const hours = typeof filter.hours === 'object' ? 'open' : filter.hours;
-  return JSON.stringify({ ...filter, hours });
 }
 
 /** Shows every place that matches `query`, filling its parent. */
@@ -30,7 +24,7 @@ export function DirectoryMap({ query }: Props) {
     ['directoryMap', filter],
     async repository => ({
       points: await repository.findMapPoints(filter),
-      filterKey: getFilterKey(filter),
+      filterKey: getQueryKey(filter),
     }),
     { keepsPreviousData: true },
   );

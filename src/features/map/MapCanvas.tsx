@@ -12,10 +12,16 @@ import { ZoomButtons } from './ZoomButtons';
 interface Props extends Omit<MapViewProps, 'onLoad' | 'onLoadFailure'> {
   /** Points at the top of the map that another view covers. */
   topInset?: number;
+  /** Hides the notice and the zoom buttons of an interactive map. */
+  areControlsHidden?: boolean;
 }
 
 /** The provider's map, or OfflineMapView in its place, with the controls. */
-export function MapCanvas({ topInset = 0, ...props }: Props) {
+export function MapCanvas({
+  topInset = 0,
+  areControlsHidden,
+  ...props
+}: Props) {
   const { camera, isInteractive, onCameraChange } = props;
   const { t } = useTranslation();
   const colors = useColors();
@@ -39,7 +45,7 @@ export function MapCanvas({ topInset = 0, ...props }: Props) {
           style={styles.spinner}
         />
       )}
-      {isInteractive && (
+      {isInteractive && !areControlsHidden && (
         <View style={[styles.controls, { marginTop: topInset }]}>
           <View style={styles.notice}>
             {baseMap.areTilesMissing && !baseMap.isLoading && (

@@ -12,23 +12,38 @@ import { radii, shadows, sizes, spacing } from '../../styles/tokens';
 interface Props {
   /** Several ids are places at the same spot. */
   placeIds: string[];
+  isCompact: boolean;
+  /** Reports the y of the panel's top edge in its parent. */
+  onTopChange(top: number): void;
   onClose(): void;
 }
 
-export function MiniCards({ placeIds, onClose }: Props) {
+export function MiniCards({
+  placeIds,
+  isCompact,
+  onTopChange,
+  onClose,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { data: places = [] } = useDirectoryQuery(
     ['miniCards', placeIds],
     repository => repository.getPlaces(placeIds),
-    { keepsPreviousData: true },
   );
   const isGroup = places.length > 1;
   const groupTitle = t('map.sameSpot', { count: places.length });
   useAnnouncement(isGroup ? groupTitle : places[0]?.name);
+  if (places.length === 0) {
+    return null;
+  }
+
   return (
-    <View style={[styles.panel, isGroup && styles.groupPanel]}>
+    <View
+      testID="mini-cards"
+      onLayout={event => onTopChange(event.nativeEvent.layout.y)}
+      style={[styles.panel, isGroup && styles.groupPanel]}
+    >
       {isGroup && (
         <View style={styles.header}>
           <Text role="heading" variant="label" style={styles.title}>
@@ -51,6 +66,7 @@ export function MiniCards({ placeIds, onClose }: Props) {
         renderItem={({ item: place }) => (
           <PlaceRow
             place={place}
+            isCompact={isCompact}
             onPress={() =>
               navigation.navigate('PlaceDetail', { placeId: place.id })
             }

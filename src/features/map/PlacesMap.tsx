@@ -1,21 +1,21 @@
-import { useCallback, useMemo, useState } from 'react';
-import { fitPositions, panCamera } from '../../domain/map/camera';
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { panCamera } from '../../domain/map/camera';
 import type { MapPoint } from '../../domain/map/MapPoint';
-import {
-  toScreenPoint,
-  type Camera,
-  type Size,
-  type Viewport,
-} from '../../domain/map/projection';
+import { toScreenPoint, type Size } from '../../domain/map/projection';
+import { useServices } from '../../hooks/useServices';
 import { radii } from '../../styles/tokens';
 import { MapCanvas } from './MapCanvas';
+import { SELECTED_PIN_SIZE } from './markerSizes';
 import { MiniCards } from './MiniCards';
 import { useFittedCamera } from './useFittedCamera';
 
-/** Points at the bottom of the map that one mini card can cover. */
-const MINI_CARD_CLEARANCE = 170;
-/** Points at the top that keep a selected pin below the tiles notice. */
-const CONTROLS_CLEARANCE = 130;
+/** Points between a selected pin and its mini card, which fit the pin's label. */
+const LABEL_CLEARANCE = 28;
+/** On a lower map, a full mini card and the controls leave no room for the pin. */
+const MIN_FULL_CARD_MAP_HEIGHT = 360;
+/** The highest tip that keeps a selected pin clear of the header's corners. */
+const MIN_PIN_Y = radii.hero + SELECTED_PIN_SIZE.height;
 
 interface Props {
   points: MapPoint[];
@@ -29,24 +29,13 @@ function findPoints(points: MapPoint[], ids: string[]): MapPoint[] {
   return ids.length === 0 ? [] : points.filter(({ id }) => idSet.has(id));
 }
 
-/** Returns undefined when the mini cards will not cover `selection`. */
-function panAboveMiniCards(
-  selection: MapPoint[],
-  viewport: Viewport,
-): Camera | undefined {
-  const [point] = selection;
-  const { height } = viewport.size;
-  const clearance = selection.length > 1 ? height : MINI_CARD_CLEARANCE;
-  const lowestY = Math.max(height - clearance, CONTROLS_CLEARANCE);
-  const overlap = point ? toScreenPoint(point, viewport).y - lowestY : 0;
-  return overlap > 0
-    ? panCamera(viewport.camera, { x: 0, y: -overlap })
-    : undefined;
-}
-
 /** Browse's map, whose top lies under the rounded corners of the header. */
 export function PlacesMap({ points, filterKey, size }: Props) {
   const { camera, setCamera } = useFittedCamera(points, size);
+  const userPosition = useStore(
+    useServices().position.store,
+    state => state.coordinates,
+  );
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [shownFilterKey, setShownFilterKey] = useState(filterKey);
   if (filterKey !== shownFilterKey) {
@@ -59,20 +48,18 @@ export function PlacesMap({ points, filterKey, size }: Props) {
     [points, selectedIds],
   );
 
-  const selectPoints = useCallback(
-    (ids: string[]) => {
-      setSelectedIds(ids);
-      const selection = findPoints(points, ids);
-      setCamera(
-        movedCamera =>
-          panAboveMiniCards(selection, {
-            camera: movedCamera ?? fitPositions(points, size),
-            size,
-          }) ?? movedCamera,
-      );
-    },
-    [points, size, setCamera],
-  );
+  const isCompact = size.height < MIN_FULL_CARD_MAP_HEIGHT;
+
+  function panAboveMiniCards(cardTop: number) {
+    const [point] = selectedPoints;
+    const maxPinY = Math.max(cardTop - LABEL_CLEARANCE, MIN_PIN_Y);
+    const overlap = point
+      ? toScreenPoint(point, { camera, size }).y - maxPinY
+      : 0;
+    if (overlap > 0) {
+      setCamera(panCamera(camera, { x: 0, y: -overlap }));
+    }
+  }
 
   return (
     <>
@@ -82,14 +69,20 @@ export function PlacesMap({ points, filterKey, size }: Props) {
         selectedPoint={
           selectedPoints.length === 1 ? selectedPoints[0] : undefined
         }
+        userPosition={userPosition ?? undefined}
         camera={camera}
         isInteractive
         topInset={radii.hero}
+        areControlsHidden={isCompact && selectedPoints.length > 0}
         onCameraChange={setCamera}
-        onSelect={selectPoints}
+        onSelect={setSelectedIds}
       />
       {selectedPoints.length > 0 && (
         <MiniCards
+          // A new selection is laid out again, also when its card has the same height.
+          key={selectedIds.join()}
+          isCompact={isCompact}
+          onTopChange={panAboveMiniCards}
           placeIds={selectedPoints.map(point => point.id)}
           onClose={() => setSelectedIds([])}
         />

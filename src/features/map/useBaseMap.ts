@@ -20,6 +20,18 @@ function useIsDownloaded(position: Coordinates): boolean {
   );
 }
 
+function useHasProvider(): boolean {
+  return useServices().MapView !== OfflineMapView;
+}
+
+/** Reports whether the network or an offline pack can supply tiles at `position`. */
+export function useHasTileSource(position: Coordinates): boolean {
+  const hasProvider = useHasProvider();
+  const isOnline = useIsOnline();
+  const isDownloaded = useIsDownloaded(position);
+  return hasProvider && (isOnline || isDownloaded);
+}
+
 function isUsable(loadState: LoadState, isDownloaded: boolean): boolean {
   // Around a downloaded area some tiles are missing, but its streets are there.
   return loadState === 'tiles'
@@ -33,7 +45,7 @@ function isUsable(loadState: LoadState, isDownloaded: boolean): boolean {
  * enters a downloaded area.
  */
 export function useBaseMap(center: Coordinates) {
-  const hasProvider = useServices().MapView !== OfflineMapView;
+  const hasProvider = useHasProvider();
   const isOnline = useIsOnline();
   const isDownloaded = useIsDownloaded(center);
   const [loadState, setLoadState] = useState<LoadState>('loading');

@@ -1,9 +1,17 @@
 import { useMemo } from 'react';
 import type { MapPoint } from '../../domain/map/MapPoint';
+import { splitWords } from '../../domain/search/words';
 import type { Province } from '../../domain/types';
 import { useDirectoryQuery } from '../../hooks/useDirectoryQuery';
 
 const NO_POINTS: MapPoint[] = [];
+
+/** Gives "Parañaque", "paranaque city" and "City of Parañaque" one key. */
+function getCityKey(city: string): string {
+  return splitWords(city)
+    .filter(word => word !== 'city' && word !== 'of')
+    .join('');
+}
 
 /**
  * Returns the listed places of `province`, or of the country when it has none,
@@ -18,9 +26,12 @@ export function useLandmarks(province: Province | undefined, city = '') {
     },
   );
   const startPositions = useMemo(() => {
-    const cityName = city.trim().toLowerCase();
-    const cityPoints = landmarks.filter(
-      point => cityName !== '' && point.city.toLowerCase() === cityName,
+    const cityKey = getCityKey(city);
+    const matchingCities = [
+      ...new Set(landmarks.map(point => point.city)),
+    ].filter(name => cityKey !== '' && getCityKey(name) === cityKey);
+    const cityPoints = landmarks.filter(point =>
+      matchingCities.includes(point.city),
     );
     return cityPoints.length > 0 ? cityPoints : landmarks;
   }, [landmarks, city]);

@@ -9,6 +9,7 @@ export const map = {
   credit: '© OpenStreetMap',
   cluster: 'Group of {{count, grouped}} places',
   sameSpot: '{{count, grouped}} places at this spot',
+  userPosition: 'You are here',
   miniMap: 'Map showing {{name}}',
   pin: {
     place: 'Place the pin on the map',
@@ -52,7 +53,6 @@ export const map = {
       'There is nothing to download. The coastline, towns and every pin are already on your phone.',
     emptyTitle: 'Download the directory first',
     emptyMessage: 'Maps cover the areas around listed places.',
-    browse: 'Browse places',
     loadFailed: 'Couldn’t list the provinces',
   },
 } as const;

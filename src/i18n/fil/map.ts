@@ -12,6 +12,7 @@ export const map: Translation<typeof english> = {
   credit: '© OpenStreetMap',
   cluster: 'Grupo ng {{count, grouped}} lugar',
   sameSpot: '{{count, grouped}} lugar sa puwestong ito',
+  userPosition: 'Narito ka',
   miniMap: 'Mapa ng {{name}}',
   pin: {
     place: 'Ilagay ang pin sa mapa',
@@ -57,7 +58,6 @@ export const map: Translation<typeof english> = {
       'Walang kailangang i-download. Nasa phone mo na ang baybayin, mga bayan at lahat ng pin.',
     emptyTitle: 'I-download muna ang direktoryo',
     emptyMessage: 'Sakop ng mga mapa ang paligid ng mga nakalistang lugar.',
-    browse: 'Tingnan ang mga lugar',
     loadFailed: 'Hindi mailista ang mga probinsiya',
   },
 };

@@ -6,19 +6,14 @@ import {
 } from '../../../src/domain/map/projection';
 import { buildSnapshot } from '../../factories/directory';
 import { MAP_SIZE } from '../../helpers/map';
-import { pressButton } from '../../helpers/pressButton';
+import { pressButton, pressControl } from '../../helpers/pressButton';
 import { advanceTimers } from '../../helpers/renderApp';
 import { CEBU_INN, MARAWI_MOSQUE, openMap, QUIAPO_KITCHEN } from './openMap';
-
-async function chooseCategory(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-  await advanceTimers();
-}
 
 it('shows only the pins that match the filters', async () => {
   await openMap();
 
-  await chooseCategory('Mosques');
+  await pressControl('radio', 'Mosques');
 
   expect(
     screen.getByRole('button', { name: MARAWI_MOSQUE.name }),
@@ -30,7 +25,7 @@ it('fits the camera to the filtered places, also after the user moved it', async
   const { device } = await openMap();
   await pressButton('Zoom in');
 
-  await chooseCategory('Stay');
+  await pressControl('radio', 'Stay');
 
   const bounds = getVisibleBounds({
     camera: device.map.props!.camera,
@@ -66,7 +61,7 @@ it('closes the mini card when the filters change', async () => {
   await openMap();
   await pressButton(QUIAPO_KITCHEN.name);
 
-  await chooseCategory('Food');
+  await pressControl('radio', 'Food');
 
   expect(screen.queryByTestId('place-row')).toBeNull();
 });
@@ -75,11 +70,12 @@ it('pans a pressed pin out from under its mini card', async () => {
   const { device } = await openMap();
 
   await pressButton(MARAWI_MOSQUE.name);
+  fireEvent(screen.getByTestId('mini-cards'), 'layout', {
+    nativeEvent: { layout: { y: 300 } },
+  });
 
   const viewport = { camera: device.map.props!.camera, size: MAP_SIZE };
-  expect(toScreenPoint(MARAWI_MOSQUE, viewport).y).toBeCloseTo(
-    MAP_SIZE.height - 170,
-  );
+  expect(toScreenPoint(MARAWI_MOSQUE, viewport).y).toBeCloseTo(272);
 });
 
 it('keeps the points and callbacks of the map view while the camera moves', async () => {
@@ -116,4 +112,24 @@ it('keeps the user’s camera when the directory updates', async () => {
 
   expect(device.map.props?.points).toHaveLength(1);
   expect(device.map.cameraMoves).toEqual(earlierMoves);
+});
+
+it('zooms out to the coast for a single result without tiles', async () => {
+  const { device } = await openMap();
+  act(() => device.network.setOnline(false));
+
+  await pressControl('radio', 'Mosques');
+
+  expect(device.map.props?.camera.zoom).toBeLessThanOrEqual(11);
+});
+
+it('gives the room of the controls to the selected pin on a low map', async () => {
+  await openMap();
+  fireEvent(screen.getByTestId('map-frame'), 'layout', {
+    nativeEvent: { layout: { width: 320, height: 260 } },
+  });
+
+  await pressButton(MARAWI_MOSQUE.name);
+
+  expect(screen.queryByRole('button', { name: 'Zoom in' })).toBeNull();
 });

@@ -6,6 +6,7 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 import type { Place } from '../../../src/domain/types';
 import { buildPlace } from '../../factories/directory';
+import { pressNearMe } from '../../helpers/browse';
 import { pressButton } from '../../helpers/pressButton';
 import { advanceTimers } from '../../helpers/renderApp';
 import { CEBU_INN, MARAWI_MOSQUE, openMap } from './openMap';
@@ -108,4 +109,15 @@ it('closes the mini card on a tap on the background', async () => {
   await performGesture('map-tap', {}, {});
 
   expect(screen.queryByTestId('place-row')).toBeNull();
+});
+
+it('shows the user’s position while Near me is on', async () => {
+  const { device } = await openOfflineMap([CEBU_INN, MARAWI_MOSQUE]);
+  device.positionProvider.setPosition({ lat: 9, lng: 124 });
+
+  await pressNearMe();
+  expect(screen.getByLabelText('You are here')).toBeOnTheScreen();
+
+  await pressNearMe();
+  expect(screen.queryByLabelText('You are here')).toBeNull();
 });

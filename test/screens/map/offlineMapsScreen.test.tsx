@@ -103,3 +103,16 @@ it('explains that a build without a token has nothing to download', async () => 
 
   expect(screen.getByText('No street maps in this version')).toBeOnTheScreen();
 });
+
+it('finds a province by the name of its town', async () => {
+  await openOfflineMaps();
+
+  fireEvent.changeText(
+    screen.getByPlaceholderText('Search provinces'),
+    'marawi',
+  );
+
+  expect(screen.getAllByRole('button', { name: /^Download / })).toEqual([
+    screen.getByRole('button', { name: 'Download Lanao del Sur' }),
+  ]);
+});

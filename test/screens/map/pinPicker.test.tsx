@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { getDistanceMeters } from '../../../src/domain/distance';
 import type { Province } from '../../../src/domain/types';
-import { buildSnapshot } from '../../factories/directory';
+import { en } from '../../../src/i18n/en';
+import { buildPlace, buildSnapshot } from '../../factories/directory';
 import { layOutMaps } from '../../helpers/map';
 import { pressButton } from '../../helpers/pressButton';
 import { renderApp } from '../../helpers/renderApp';
-import { pickValue } from '../../helpers/submissionForm';
+import { pickValue, typeInto } from '../../helpers/submissionForm';
 import { CEBU_INN, PLACES } from './openMap';
 
 const SPOT = { lat: 10.3012345, lng: 123.9012345 };
@@ -87,4 +88,21 @@ it('places no pin when closed', async () => {
   await openPicker('Cebu');
   await pressButton('Close');
   expect(screen.queryByRole('button', { name: 'Remove pin' })).toBeNull();
+});
+
+it('starts on the typed city, however it is spelled', async () => {
+  const place = buildPlace({ city: 'Parañaque', lat: 14.48, lng: 121.02 });
+  const { device, navigate } = await renderApp({
+    snapshot: buildSnapshot([...PLACES, place]),
+  });
+  await navigate('SubmissionForm');
+  await pickValue('Province', 'Metro Manila');
+  await typeInto(en.contribute.fields.city, 'paranaque city');
+
+  await pressButton('Place the pin on the map');
+  await layOutMaps();
+
+  expect(
+    getDistanceMeters(device.map.props!.camera.center, place),
+  ).toBeLessThan(500);
 });

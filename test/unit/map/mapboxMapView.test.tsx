@@ -221,3 +221,12 @@ describe('camera', () => {
     expect(onCameraChange).not.toHaveBeenCalled();
   });
 });
+
+it('draws the user’s position without moving the camera', async () => {
+  const { update } = await renderMap();
+
+  update({ userPosition: { lat: 8, lng: 124 } });
+
+  expect(getProps('MarkerView').coordinate).toEqual([124, 8]);
+  expect(mockNativeMethods.setCamera).not.toHaveBeenCalled();
+});

@@ -2,7 +2,14 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { getExpansionCamera } from '../../../domain/map/clustering';
+import {
+  getVisibleBounds,
+  isWithinBounds,
+  toScreenPoint,
+} from '../../../domain/map/projection';
 import type { MapViewProps } from '../../../ports/MapView';
+import { PositionDot } from '../PositionDot';
+import { Anchor } from './Anchor';
 import { createClusterIndex } from './clusterIndex';
 import { CoastlineLayer } from './CoastlineLayer';
 import { LabelLayer } from './LabelLayer';
@@ -22,6 +29,7 @@ export function InteractiveMap({
   size,
   points,
   selectedPoint,
+  userPosition,
   camera,
   onCameraChange,
   onSelect,
@@ -83,6 +91,15 @@ export function InteractiveMap({
         </GestureDetector>
         <View style={[styles.layer, viewport.size, { transform }]}>
           <CoastlineLayer viewport={viewport} />
+          {userPosition &&
+            isWithinBounds(userPosition, getVisibleBounds(viewport)) && (
+              <Anchor
+                point={toScreenPoint(userPosition, viewport)}
+                layerScale={scale}
+              >
+                <PositionDot />
+              </Anchor>
+            )}
           <LabelLayer labels={labels} layerScale={scale} />
           <MarkerLayer
             markers={markers}

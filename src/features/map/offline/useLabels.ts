@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Viewport } from '../../../domain/map/projection';
-import { useDirectoryQuery } from '../../../hooks/useDirectoryQuery';
+import { useTowns } from '../../../hooks/useTowns';
 import type { Marker } from './markers';
 import { layOutLabels, type Label } from './labels';
 
@@ -9,12 +9,9 @@ export function useLabels(
   markers: Marker[],
   selectedPointId?: string,
 ): Label[] {
-  const { data: towns } = useDirectoryQuery(['towns'], repository =>
-    repository.getTowns(),
-  );
+  const towns = useTowns();
   return useMemo(
-    () =>
-      layOutLabels({ viewport, markers, towns: towns ?? [], selectedPointId }),
+    () => layOutLabels({ viewport, markers, towns, selectedPointId }),
     [viewport, markers, towns, selectedPointId],
   );
 }

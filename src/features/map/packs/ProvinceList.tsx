@@ -7,9 +7,11 @@ import { IconButton } from '../../../components/IconButton';
 import { ListCard } from '../../../components/ListCard';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
+import { findProvinces } from '../../../domain/search/findProvinces';
 import type { Province } from '../../../domain/types';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useServices } from '../../../hooks/useServices';
+import { useTowns } from '../../../hooks/useTowns';
 import { ProvinceRow } from './ProvinceRow';
 import { usePackActions } from './usePackActions';
 
@@ -31,9 +33,8 @@ export function ProvinceList({ provinces, onDownloadStart }: Props) {
   const candidates = provinces.filter(
     ({ name }) => !provincesWithPack.includes(name),
   );
-  const matches = candidates.filter(({ name }) =>
-    name.toLowerCase().includes(text.trim().toLowerCase()),
-  );
+  const matchingNames = findProvinces(text, useTowns());
+  const matches = candidates.filter(({ name }) => matchingNames.includes(name));
   if (candidates.length === 0) {
     return null;
   }
