@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { showToast } from '../../components/Toast';
+import { useSaveErrorHandler } from '../../components/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 
 /** Continue, or Retry while the first download has failed. */
@@ -10,16 +10,14 @@ export function OnboardingActions() {
   const { t } = useTranslation();
   const { directory, preferences } = useServices();
   const { status, failure, isUpdating } = useStore(directory.store);
-
-  function completeOnboarding() {
-    preferences
-      .completeOnboarding()
-      .catch(() => showToast(t('common.saveFailed'), { icon: 'alert-circle' }));
-  }
+  const handleSaveError = useSaveErrorHandler();
 
   if (status === 'ready' || !failure) {
     return (
-      <Button label={t('onboarding.continue')} onPress={completeOnboarding} />
+      <Button
+        label={t('onboarding.continue')}
+        onPress={() => preferences.completeOnboarding().catch(handleSaveError)}
+      />
     );
   }
 
