@@ -93,6 +93,15 @@ func TestCorrectionOfAnEditedFieldWarns(t *testing.T) {
 	assert.Contains(t, runner.requireSuccess("submissions", "show", correction.ID).stderr, "hoursText was also edited")
 }
 
+func TestApprovalComposesAccentsAndDropsDirectionOverrides(t *testing.T) {
+	runner, correction := newCorrectionRunner(t)
+	correction.Payload.Name = "Nin\u0303o \u202eGrill"
+
+	place, _ := runner.approveSubmission(correction)
+
+	assert.Equal(t, "Niño Grill", place.Name)
+}
+
 func TestMistypedPhoneKeepsTheListedOne(t *testing.T) {
 	runner, correction := newCorrectionRunner(t)
 	correction.Payload.Phone = new("0000000000")

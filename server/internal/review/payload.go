@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"unicode"
 
 	"gabayhalal/server/api"
 	"gabayhalal/server/internal/boundary"
@@ -66,7 +67,8 @@ func normalizePlace(place *directory.Place) []string {
 
 func normalizeText(text string) string {
 	return strings.TrimSpace(strings.Map(func(character rune) rune {
-		if directory.IsForbiddenCharacter(character) {
+		// A direction override would reorder the text around it on phones.
+		if directory.IsForbiddenCharacter(character) || unicode.Is(unicode.Bidi_Control, character) {
 			return -1
 		}
 		return character
@@ -74,7 +76,7 @@ func normalizeText(text string) string {
 }
 
 func normalizeLine(text string) string {
-	return strings.Join(strings.Fields(normalizeText(text)), " ")
+	return directory.CleanLine(normalizeText(text))
 }
 
 func getValueOr[T any](pointer *T, fallback T) T {

@@ -101,7 +101,7 @@ func (converter *converter) readDetails(place *directory.Place, tags map[string]
 		readFirstValue(tags, "website", "contact:website", "url"), readFirstValue(tags, "contact:facebook", "facebook"), position, diagnostics)
 	place.Website, place.Facebook = links.Website, links.Facebook
 	place.Address = readAddress(tags)
-	place.HoursText = importer.CleanLine(tags["opening_hours"])
+	place.HoursText = directory.CleanLine(tags["opening_hours"])
 	place.Tags = readCuisines(tags)
 	place.SourceLabel = sourceLabel
 	place.SourceCheckedAt = readCheckDate(tags, converter.getSourceDate(place.ID))

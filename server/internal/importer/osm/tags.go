@@ -7,7 +7,6 @@ import (
 
 	"gabayhalal/server/api"
 	"gabayhalal/server/internal/directory"
-	"gabayhalal/server/internal/importer"
 )
 
 const prayerRoom = "prayer_room"
@@ -73,7 +72,7 @@ func isClosed(tags map[string]string) bool {
 
 func readName(tags map[string]string) string {
 	for _, key := range []string{"name", "name:en", "name:tl", "official_name", "name:ar", "brand"} {
-		if name := importer.CleanLine(tags[key]); name != "" {
+		if name := directory.CleanLine(tags[key]); name != "" {
 			return name
 		}
 	}
@@ -83,16 +82,16 @@ func readName(tags map[string]string) string {
 // readAddress leaves out the city and province, which a place shows separately.
 func readAddress(tags map[string]string) string {
 	parts := []string{
-		importer.CleanLine(tags["addr:housename"]),
-		importer.CleanLine(tags["addr:housenumber"] + " " + cmp.Or(tags["addr:street"], tags["addr:place"])),
-		importer.CleanLine(cmp.Or(tags["addr:barangay"], tags["addr:quarter"], tags["addr:village"], tags["addr:suburb"])),
+		directory.CleanLine(tags["addr:housename"]),
+		directory.CleanLine(tags["addr:housenumber"] + " " + cmp.Or(tags["addr:street"], tags["addr:place"])),
+		directory.CleanLine(cmp.Or(tags["addr:barangay"], tags["addr:quarter"], tags["addr:village"], tags["addr:suburb"])),
 	}
 	address := strings.Join(slices.DeleteFunc(parts, func(part string) bool { return part == "" }), ", ")
-	return cmp.Or(importer.CleanLine(tags["addr:full"]), address)
+	return cmp.Or(directory.CleanLine(tags["addr:full"]), address)
 }
 
 func readCuisines(tags map[string]string) []string {
-	return importer.SplitList(strings.ToLower(strings.ReplaceAll(tags["cuisine"], "_", " ")))
+	return directory.SplitList(strings.ToLower(strings.ReplaceAll(tags["cuisine"], "_", " ")))
 }
 
 // readCheckDate prefers the date of a mapper's survey to the date of the extract.

@@ -21,11 +21,11 @@ func (reader *rowReader) setField(column, cell string) (err error) {
 	case "subcategory":
 		place.Subcategory = directory.NormalizeSubcategory(cell)
 	case "name":
-		place.Name = importer.CleanLine(cell)
+		place.Name = directory.CleanLine(cell)
 	case "address":
-		place.Address = importer.CleanLine(cell)
+		place.Address = directory.CleanLine(cell)
 	case "city":
-		place.City = boundary.NormalizeCity(importer.CleanLine(cell))
+		place.City = boundary.NormalizeCity(directory.CleanLine(cell))
 	case "province":
 		place.Province, err = parseProvince(cell)
 	case "lat":
@@ -40,15 +40,15 @@ func (reader *rowReader) setField(column, cell string) (err error) {
 	case "badges":
 		place.Badges = parseBadges(cell)
 	case "halalStatement":
-		place.HalalStatement = importer.CleanLines(cell)
+		place.HalalStatement = directory.CleanLines(cell)
 	case "sourceLabel":
-		place.SourceLabel = importer.CleanLine(cell)
+		place.SourceLabel = directory.CleanLine(cell)
 	case "sourceCheckedAt":
 		place.SourceCheckedAt, err = reader.parseCheckDate(cell)
 	case "hoursText":
-		place.HoursText = importer.CleanLines(cell)
+		place.HoursText = directory.CleanLines(cell)
 	case "tags":
-		place.Tags = importer.SplitList(cell)
+		place.Tags = directory.SplitList(cell)
 	}
 	return err
 }

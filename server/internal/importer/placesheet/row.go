@@ -6,7 +6,6 @@ import (
 	"strings"
 
 	"gabayhalal/server/internal/directory"
-	"gabayhalal/server/internal/importer"
 	"gabayhalal/server/internal/importer/diagnostic"
 	"gabayhalal/server/internal/importer/table"
 )
@@ -86,7 +85,7 @@ func (reader *rowReader) findEditedColumns() {
 
 // isSameText ignores the white space that a file does not preserve.
 func isSameText(first, second string) bool {
-	return first == second || importer.CleanLines(first) == importer.CleanLines(second)
+	return first == second || directory.CleanLines(first) == directory.CleanLines(second)
 }
 
 // validate reports each invalid field that has no error yet.

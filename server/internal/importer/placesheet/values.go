@@ -8,6 +8,7 @@ import (
 	"strings"
 
 	"gabayhalal/server/api"
+	"gabayhalal/server/internal/directory"
 	"gabayhalal/server/internal/fold"
 	"gabayhalal/server/internal/importer"
 )
@@ -39,7 +40,7 @@ func parseCategory(cell string) api.Category {
 // parseBadges returns unknown text as it is, for validation to report.
 func parseBadges(cell string) []api.Badge {
 	badges := []api.Badge{}
-	for _, text := range importer.SplitList(cell) {
+	for _, text := range directory.SplitList(cell) {
 		badge, found := badgesByKey[fold.Key(text)]
 		if !found {
 			badge = api.Badge(text)

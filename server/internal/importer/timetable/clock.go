@@ -14,9 +14,9 @@ import (
 const minutesPerDay = 24 * 60
 
 var (
-	offsetPattern = regexp.MustCompile(`^(?:\+(\d{1,3})(?:min[a-z]*\.?)?|(\d{1,3})min[a-z]*\.?)(?:after(?:the)?(?:adhan|azan|sunset))?$`)
-	// dayFraction is how a workbook stores a time of day.
-	dayFraction = regexp.MustCompile(`^0[.,]\d+$`)
+	offsetPattern = regexp.MustCompile(`^(?:(?:adhan|azan)?\+(\d{1,3})(?:min(?:ut[eo])?s?\.?)?|(\d{1,3})min(?:ut[eo])?s?\.?)(?:after(?:the)?(?:adhan|azan))?$|^(?:at)?(?:adhan|azan)$`)
+	// dayFraction is how a workbook stores a time of day, alone or after a date serial.
+	dayFraction = regexp.MustCompile(`^(?:0|\d{5})[.,](\d+)$`)
 	// A spreadsheet turns 5.20 into the number 5.2, so one decimal means tens of minutes.
 	clockPattern    = regexp.MustCompile(`^(\d{1,2})(?:[:h](\d\d)(?::\d\d(?:\.\d+)?)?|[.,](\d\d?)|(\d\d))?(?:([ap])\.?m?\.?|(nn|noon))?$`)
 	bareSmallNumber = regexp.MustCompile(`^(\d\d?|1[01]\d|120)$`)
@@ -40,8 +40,12 @@ func (value iqamahValue) assignTo(rule *directory.IqamahTime) {
 // AM or PM takes the half of the day in which prayer falls.
 func parseIqamahValue(cell string, prayer api.Prayer) (iqamahValue, error) {
 	text := strings.ToLower(strings.Join(strings.Fields(isoDatePrefix.ReplaceAllString(cell, "")), ""))
+	if prayer == api.PrayerMaghrib {
+		// An offset counts from the prayer's own time, which is sunset only for Maghrib.
+		text = strings.ReplaceAll(text, "sunset", "adhan")
+	}
 	if match := offsetPattern.FindStringSubmatch(text); match != nil {
-		minutes, _ := strconv.Atoi(match[1] + match[2])
+		minutes, _ := strconv.Atoi("0" + match[1] + match[2])
 		if maxMinutes := int(*api.GetSchema("OffsetMinutes").Max); minutes > maxMinutes {
 			return iqamahValue{}, fmt.Errorf("%q is outside the range +0 to +%d", cell, maxMinutes)
 		}
@@ -66,8 +70,8 @@ func parseIqamahValue(cell string, prayer api.Prayer) (iqamahValue, error) {
 
 // parseTimeOfDay returns the minutes since midnight.
 func parseTimeOfDay(text string) (minutes int, hasMeridiem, isTime bool) {
-	if dayFraction.MatchString(text) {
-		fraction, err := strconv.ParseFloat(strings.Replace(text, ",", ".", 1), 64)
+	if match := dayFraction.FindStringSubmatch(text); match != nil {
+		fraction, err := strconv.ParseFloat("0."+match[1], 64)
 		return int(math.Round(fraction * minutesPerDay)), false, err == nil
 	}
 	match := clockPattern.FindStringSubmatch(text)

@@ -20,11 +20,11 @@ func TestParseIqamahValueReadsEverySpelling(t *testing.T) {
 		expected iqamahValue
 	}{
 		{api.PrayerFajr, []string{"5:20", "5.20", "5.2", "5,2", "0520", "5:20:00 AM", "5:20 a.m.", "0.22222222222222221"}, iqamahValue{clockTime: "05:20"}},
-		{api.PrayerIsha, []string{"7:30", "7:30 PM", "7:30\u202fpm", "19:30", "0.3125", "0.8125"}, iqamahValue{clockTime: "19:30"}},
+		{api.PrayerIsha, []string{"7:30", "7:30 PM", "7:30\u202fpm", "19:30", "0.3125", "0.8125", "46424.8125"}, iqamahValue{clockTime: "19:30"}},
 		{api.PrayerDhuhr, []string{"12:00", "12 NN", "12pm"}, iqamahValue{clockTime: "12:00"}},
 		{api.PrayerDhuhr, []string{"1:05", "1.05"}, iqamahValue{clockTime: "13:05"}},
-		{api.PrayerMaghrib, []string{"+5", "+ 5 mins", "5 min", "5 minutes after adhan"}, iqamahValue{offsetMinutes: 5}},
-		{api.PrayerMaghrib, []string{"+0"}, iqamahValue{}},
+		{api.PrayerMaghrib, []string{"+5", "+ 5 mins", "5 min", "5 minutes after adhan", "Sunset + 5"}, iqamahValue{offsetMinutes: 5}},
+		{api.PrayerMaghrib, []string{"+0", "Sunset", "At adhan"}, iqamahValue{}},
 	} {
 		for _, cell := range test.cells {
 			value, err := parseIqamahValue(cell, test.prayer)
@@ -36,12 +36,14 @@ func TestParseIqamahValueReadsEverySpelling(t *testing.T) {
 
 func TestParseIqamahValueNamesTheCauseOfAnError(t *testing.T) {
 	for cell, expected := range map[string]string{
-		"12:33 AM": "outside the range 11:00 to 15:30",
-		"0.0229":   "outside the range 11:00 to 15:30",
-		"+121":     "outside the range +0 to +120",
-		"12":       "may be a time or an offset",
-		"12:60":    "is not a time",
-		"noonish":  "is not a time",
+		"12:33 AM":            "outside the range 11:00 to 15:30",
+		"0.0229":              "outside the range 11:00 to 15:30",
+		"+121":                "outside the range +0 to +120",
+		"12":                  "may be a time or an offset",
+		"12:60":               "is not a time",
+		"90 min after sunset": "is not a time",
+		"10 min before asr":   "is not a time",
+		"noonish":             "is not a time",
 	} {
 		_, err := parseIqamahValue(cell, api.PrayerDhuhr)
 		assert.ErrorContains(t, err, expected, cell)

@@ -1,4 +1,4 @@
-package importer
+package directory
 
 import (
 	"slices"
