@@ -197,6 +197,15 @@ components:
       type: string
       description: HH:mm in Asia/Manila.
       pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$'
+      # The inclusive bounds of each prayer's iqamah anywhere in the Philippines.
+      # Each spans under 12 hours, so it also resolves a time without AM or PM.
+      x-plausible-ranges:
+        fajr: ['03:00', '07:00']
+        dhuhr: ['11:00', '15:30']
+        asr: ['14:00', '18:30']
+        maghrib: ['17:00', '19:45']
+        isha: ['18:00', '23:59']
+        jumuah: ['11:00', '15:30']
     OffsetMinutes:
       type: integer
       description: Minutes after the calculated prayer time.
