@@ -9,6 +9,7 @@ import { NoTimetableCard } from '../features/iqamah/NoTimetableCard';
 import { DeleteReminderButton } from '../features/reminders/DeleteReminderButton';
 import { ReminderForm } from '../features/reminders/ReminderForm';
 import { useRemindersState } from '../features/reminders/useReminders';
+import { useShowMosques } from '../features/reminders/useShowMosques';
 import { useDirectoryQuery } from '../hooks/useDirectoryQuery';
 import { useNow } from '../hooks/useNow';
 import type { RootScreenProps } from '../navigation/types';
@@ -18,19 +19,21 @@ export function ReminderSettingsScreen({
   route,
 }: RootScreenProps<'ReminderSettings'>) {
   const { t } = useTranslation();
+  const showMosques = useShowMosques();
   const today = getDayNumber(useNow());
   const { isLoaded, reminders } = useRemindersState();
-  const { data, isPending, isPlaceholderData, refetch } = useDirectoryQuery(
-    ['mosque', route.params.placeId],
-    async repository => {
-      const place = await repository.getPlace(route.params.placeId);
-      return (
-        place && { place, timetable: await loadTimetable(repository, place) }
-      );
-    },
-    // A directory update must not reset the form.
-    { keepsPreviousData: true },
-  );
+  const { data, isPending, isError, isPlaceholderData, refetch } =
+    useDirectoryQuery(
+      ['mosque', route.params.placeId],
+      async repository => {
+        const place = await repository.getPlace(route.params.placeId);
+        return (
+          place && { place, timetable: await loadTimetable(repository, place) }
+        );
+      },
+      // A directory update must not reset the form.
+      { keepsPreviousData: true },
+    );
   const placeId = data?.place.id ?? route.params.placeId;
   const reminder = reminders.find(item => item.placeId === placeId);
   const isLoading = isPending || isPlaceholderData || !isLoaded;
@@ -47,12 +50,16 @@ export function ReminderSettingsScreen({
       {!isLoading && data && <NoTimetableCard placeId={placeId} />}
       {!isLoading && !data && (
         <EmptyState
-          icon="cloud-off"
+          icon="map-pin"
           tone="warning"
           title={t('reminders.settings.unavailable')}
           message={t('reminders.settings.unavailableHint')}
         >
-          <Button label={t('common.retry')} onPress={refetch} />
+          {isError ? (
+            <Button label={t('common.retry')} onPress={refetch} />
+          ) : (
+            <Button label={t('reminders.empty.action')} onPress={showMosques} />
+          )}
         </EmptyState>
       )}
     </Screen>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -12,20 +11,14 @@ import { RestrictionNotices } from '../features/reminders/RestrictionNotices';
 import { SyncNotices } from '../features/reminders/SyncNotices';
 import { useReminderEntries } from '../features/reminders/useReminderEntries';
 import { useRemindersState } from '../features/reminders/useReminders';
-import { useServices } from '../hooks/useServices';
+import { useShowMosques } from '../features/reminders/useShowMosques';
 
 export function RemindersScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { browse } = useServices();
+  const showMosques = useShowMosques();
   const { isLoaded, reminders, restrictions } = useRemindersState();
   const entries = useReminderEntries(reminders);
   const hasReminders = reminders.length > 0;
-
-  function showMosques() {
-    browse.showCategory('mosque');
-    navigation.navigate('Tabs', { screen: 'Browse' });
-  }
 
   const addButton = (
     <IconButton

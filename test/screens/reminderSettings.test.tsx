@@ -150,3 +150,12 @@ describe('with notifications denied', () => {
     expect(await device.scheduler.listPending()).toHaveLength(1);
   });
 });
+
+test('leads from a mosque that is not listed to the listed ones', async () => {
+  const app = await openMosque(ishaRows);
+  await app.navigate('ReminderSettings', { placeId: 'gone' });
+
+  await pressButton('Find a mosque');
+
+  expect(screen.getByRole('radio', { name: 'Mosques' })).toBeChecked();
+});

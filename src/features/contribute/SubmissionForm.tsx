@@ -62,7 +62,7 @@ export function SubmissionForm({
   function handleIqamahLayout() {
     if (needsIqamahScroll.current) {
       needsIqamahScroll.current = false;
-      scrollToView(iqamahRef.current);
+      scrollToView(iqamahRef.current, { animated: false });
     }
   }
 

@@ -8,11 +8,11 @@ export function useScrollToView() {
   const contentRef = useRef<View>(null);
   const isReducedMotion = useIsReducedMotion();
   const scrollToView = useCallback(
-    (view: View | null) => {
+    (view: View | null, { animated } = { animated: !isReducedMotion }) => {
       if (contentRef.current) {
         // Whatever precedes the content view becomes the margin above `view`.
         view?.measureLayout(contentRef.current, (_x, y) =>
-          scrollRef.current?.scrollTo({ y, animated: !isReducedMotion }),
+          scrollRef.current?.scrollTo({ y, animated }),
         );
       }
     },

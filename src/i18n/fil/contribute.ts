@@ -34,7 +34,7 @@ export const contribute: Translation<typeof english> = {
     pin: 'Pin sa mapa',
     sourceLabel: 'Saan ito nakasaad?',
     halalStatement: 'Pahayag tungkol sa halal',
-    phone: 'Telepono',
+    phone: 'Numero ng phone',
     website: 'Website',
     facebook: 'Facebook page',
     hoursText: 'Mga oras na bukas',
@@ -122,13 +122,13 @@ export const contribute: Translation<typeof english> = {
   },
   draft: {
     restored: 'Narito ang iyong draft',
-    restoredMessage: 'Naka-save ito sa teleponong ito at hindi pa naipapadala.',
+    restoredMessage: 'Naka-save ito sa phone na ito at hindi pa naipapadala.',
     discard: 'Itapon ang draft',
     discardTitle: 'Itapon ang draft na ito?',
     discardMessage: 'Mabubura ang inilagay mo rito.',
     confirmDiscard: 'Itapon',
     saveFailed:
-      'Hindi na-save ang draft. Magbawas ng laman ng telepono bago umalis.',
+      'Hindi na-save ang draft. Magbawas ng laman ng phone bago umalis.',
     untitled: 'Lugar na walang pangalan',
     status: 'Draft',
     tapToResume: 'I-tap para ituloy',
@@ -165,7 +165,7 @@ export const contribute: Translation<typeof english> = {
       failed: 'Pumalya',
     },
     waitingForNetwork:
-      'Naka-save sa teleponong ito hanggang magkaroon ng koneksyon.',
+      'Naka-save sa phone na ito hanggang magkaroon ng koneksyon.',
     onItsWay: 'Papunta na sa mga editor.',
     nextAttempt:
       'Hindi nakarating ({{attempt}} sa {{max}} na subok). Uulitin pagkalipas ng {{minutes}} min.',

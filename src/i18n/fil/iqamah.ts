@@ -37,7 +37,7 @@ export const iqamah: Translation<typeof english> = {
   },
   qibla: {
     title: 'Qibla {{degrees}}°',
-    note: 'Pakanan mula sa tunay na hilaga. Hindi umiikot ang dial kasabay ng telepono.',
+    note: 'Pakanan mula sa tunay na hilaga. Hindi umiikot ang dial kasabay ng phone.',
     dial: 'Dial ng qibla, {{degrees}} digri mula sa hilaga',
     north: 'H',
   },

@@ -27,7 +27,7 @@ export const reminders: Translation<typeof english> = {
     action: 'Humanap ng masjid',
   },
   next: 'Susunod na paalala · {{when}}',
-  lead: '{{minutes}} min bago ang iqamah',
+  lead: '{{minutes}} min mas maaga',
   noUpcomingTimes: 'Walang susunod na oras ng iqamah',
   edit: 'Baguhin ang paalala',
   editHint: 'Binubuksan ang mga setting ng paalala',
@@ -49,12 +49,12 @@ export const reminders: Translation<typeof english> = {
   },
   restrictions: {
     notifications: {
-      title: 'Naka-off ang mga notification sa Settings',
+      title: 'Naka-off ang mga abiso sa Settings',
       message: 'I-on ang mga ito para makarating sa iyo ang mga paalala.',
     },
     channel: {
       title: 'May uri ng paalala na naka-off',
-      message: 'I-on ito sa mga setting ng notification ng app.',
+      message: 'I-on ito sa mga setting ng abiso ng app.',
     },
     exactAlarms: {
       title: 'Maaaring mahuli ang mga abiso',
@@ -80,6 +80,6 @@ export const reminders: Translation<typeof english> = {
     save: 'I-save ang paalala',
     saved: 'Na-save ang paalala',
     unavailable: 'Hindi makita ang masjid na ito',
-    unavailableHint: 'Wala ito sa direktoryong naka-save sa teleponong ito.',
+    unavailableHint: 'Wala ito sa direktoryong naka-save sa phone na ito.',
   },
 };
