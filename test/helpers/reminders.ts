@@ -1,14 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import type { IqamahTime } from '../../src/domain/types';
 import { buildMosqueSnapshot, mosque } from '../factories/iqamah';
 import type { DeviceOptions } from './createTestDevice';
-import { pressButton } from './pressButton';
-import { advanceTimers, renderApp } from './renderApp';
-
-export async function pressSwitch(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('switch', { name }));
-  await advanceTimers();
-}
+import { pressButton, pressControl } from './pressButton';
+import { renderApp } from './renderApp';
 
 /** Starts the app on the Detail of a mosque that has `rows`. */
 export async function openMosque(rows: IqamahTime[], options?: DeviceOptions) {
@@ -22,6 +16,6 @@ export async function openMosque(rows: IqamahTime[], options?: DeviceOptions) {
 
 /** Saves a reminder with its initial settings from a mosque's Detail. */
 export async function enableReminder(): Promise<void> {
-  await pressSwitch('Remind me before iqamah');
+  await pressControl('switch', 'Remind me before iqamah');
   await pressButton('Save reminder');
 }

@@ -1,19 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { en } from '../../src/i18n/en';
-import { pressButton } from './pressButton';
+import { pressButton, pressControl } from './pressButton';
 import { advanceTimers } from './renderApp';
 
 export async function typeInto(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTimers();
-}
-
-export async function pressOption(
-  role: 'radio' | 'checkbox' | 'switch',
-  name: string,
-): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
   await advanceTimers();
 }
 
@@ -34,7 +26,7 @@ export async function fillRequiredFields(
 }
 
 export function toggleConsent(): Promise<void> {
-  return pressOption('checkbox', en.contribute.consent);
+  return pressControl('checkbox', en.contribute.consent);
 }
 
 export async function consentAndSubmit(): Promise<void> {

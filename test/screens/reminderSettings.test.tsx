@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildFixedRows, buildRow } from '../factories/iqamah';
 import type { DeviceOptions } from '../helpers/createTestDevice';
-import { pressButton } from '../helpers/pressButton';
-import { enableReminder, openMosque, pressSwitch } from '../helpers/reminders';
+import { pressButton, pressControl } from '../helpers/pressButton';
+import { enableReminder, openMosque } from '../helpers/reminders';
 import { advanceTimers } from '../helpers/renderApp';
 import { parseManilaTime } from '../helpers/time';
 
@@ -11,7 +11,7 @@ const DENIED_TEXT = 'Notifications are off in Settings';
 
 async function openSettings(rows = ishaRows, options?: DeviceOptions) {
   const app = await openMosque(rows, options);
-  await pressSwitch('Remind me before iqamah');
+  await pressControl('switch', 'Remind me before iqamah');
   return app;
 }
 
@@ -48,7 +48,7 @@ test('the lead time stops at 5 minutes', async () => {
 test('cannot be saved without a prayer', async () => {
   await openSettings();
 
-  await pressSwitch(/^Isha/);
+  await pressControl('switch', /^Isha/);
 
   expect(screen.getByText('Turn on at least one prayer')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save reminder' })).toBeDisabled();
@@ -60,8 +60,8 @@ test('saves the lead time, the prayers and the sound', async () => {
   );
 
   await pressButton('More minutes');
-  await pressSwitch(/^Fajr/);
-  await pressSwitch('Sound');
+  await pressControl('switch', /^Fajr/);
+  await pressControl('switch', 'Sound');
   await pressButton('Save reminder');
 
   expect(await device.scheduler.listPending()).toMatchObject([
@@ -102,7 +102,7 @@ test("switching Detail's toggle off cancels the alerts", async () => {
   const { device } = await openMosque(ishaRows);
   await enableReminder();
 
-  await pressSwitch('Remind me before iqamah');
+  await pressControl('switch', 'Remind me before iqamah');
 
   expect(await device.scheduler.listPending()).toEqual([]);
 });

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../helpers/pressButton';
+import { pressButton, pressControl } from '../helpers/pressButton';
 import { renderApp } from '../helpers/renderApp';
 import {
   consentAndSubmit,
   fillRequiredFields,
-  pressOption,
   typeInto,
 } from '../helpers/submissionForm';
 
@@ -20,7 +19,7 @@ beforeEach(async () => {
 
 it('asks which place when it starts from the Add button', async () => {
   await pressButton('Add');
-  await pressOption('radio', 'Correction');
+  await pressControl('radio', 'Correction');
   await typeInto('Search by name or city', 'satti corner');
 
   await pressButton(/Satti Corner/);
@@ -30,7 +29,7 @@ it('asks which place when it starts from the Add button', async () => {
 
 it('offers a new place when no listed one matches', async () => {
   await pressButton('Add');
-  await pressOption('radio', 'Correction');
+  await pressControl('radio', 'Correction');
   await typeInto('Search by name or city', 'zzzzzz');
 
   await pressButton('Add a new place');
@@ -61,7 +60,7 @@ it('is no longer offered after "It’s a different place"', async () => {
 
 it('reports a closed place without showing its details', async () => {
   await app.navigate('SubmissionForm', { placeId: 'satti' });
-  await pressOption('radio', 'It has closed');
+  await pressControl('radio', 'It has closed');
   expect(screen.queryByLabelText('Name')).toBeNull();
 
   await consentAndSubmit();
@@ -80,7 +79,7 @@ it('keeps edited details in sight beside a report', async () => {
   await app.navigate('SubmissionForm', { placeId: 'satti' });
   await typeInto('Name', 'Satti Corner 2');
 
-  await pressOption('radio', 'No longer halal');
+  await pressControl('radio', 'No longer halal');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Satti Corner 2');
 });
@@ -99,7 +98,7 @@ it('sends only the iqamah time that changed', async () => {
 it('asks to check the source of an added claim', async () => {
   await app.navigate('SubmissionForm', { placeId: 'ranao' });
 
-  await pressOption('checkbox', 'Vegetarian');
+  await pressControl('checkbox', 'Vegetarian');
 
   expect(screen.getByText(/You added a claim/)).toBeOnTheScreen();
 });

@@ -2,12 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard, TextInput } from 'react-native';
 
 import { layOutMaps } from '../helpers/map';
-import { pressButton } from '../helpers/pressButton';
+import { pressButton, pressControl } from '../helpers/pressButton';
 import { advanceTimers, renderApp } from '../helpers/renderApp';
 import {
   consentAndSubmit,
   fillRequiredFields,
-  pressOption,
   toggleConsent,
   typeInto,
 } from '../helpers/submissionForm';
@@ -33,7 +32,7 @@ it('closes the keyboard, which would cover the hours sheet', async () => {
 
 describe('errors', () => {
   it('appear for every missing field at once', async () => {
-    await pressOption('checkbox', 'All halal');
+    await pressControl('checkbox', 'All halal');
 
     await pressButton('Submit');
 
@@ -70,10 +69,10 @@ describe('errors', () => {
 
   it('no longer ask for a source once the last claim is removed', async () => {
     await fillRequiredFields();
-    await pressOption('checkbox', 'All halal');
+    await pressControl('checkbox', 'All halal');
     await consentAndSubmit();
 
-    await pressOption('checkbox', 'All halal');
+    await pressControl('checkbox', 'All halal');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -130,9 +129,9 @@ it('doubts an unassigned phone number but sends it', async () => {
 });
 
 it('keeps only the later of "All halal" and "Halal options"', async () => {
-  await pressOption('checkbox', 'All halal');
+  await pressControl('checkbox', 'All halal');
 
-  await pressOption('checkbox', 'Halal options');
+  await pressControl('checkbox', 'Halal options');
 
   expect(screen.getByRole('checkbox', { name: 'All halal' })).not.toBeChecked();
 });
@@ -181,7 +180,7 @@ describe('the hours sheet', () => {
   beforeEach(() => pressButton('Choose days and times'));
 
   it('writes days and times in OpenStreetMap’s syntax', async () => {
-    await pressOption('checkbox', 'Sun');
+    await pressControl('checkbox', 'Sun');
     await typeInto('Opens', '8');
     await typeInto('Closes', '9.30');
 
@@ -209,7 +208,7 @@ describe('the hours sheet', () => {
   });
 
   it('writes 24/7', async () => {
-    await pressOption('switch', 'Open 24 hours, every day');
+    await pressControl('switch', 'Open 24 hours, every day');
 
     await pressButton('Use these hours');
 
