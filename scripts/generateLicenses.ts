@@ -9,6 +9,7 @@ const OUTPUT_PATH = 'src/assets/licenses.gen.json';
 const PACKAGE_DIRECTORY = /^.*node_modules\/(?:@[^/]+\/)?[^/]+/;
 const LICENSE_FILE_NAME = /^(licen[cs]e|notice)/i;
 const COPYRIGHT_LINE = /^[ \t]*Copyright (?:\(c\)|©|\d{4}).*$/gim;
+const RULE_LINE = /^[-=]{3,}$/gm;
 const TITLE_LINE = /^[\s#(]*(?:The )?(?:MIT|ISC) Licen[cs]e.*$/im;
 
 interface LicensedWork {
@@ -77,6 +78,7 @@ function extractTerms(fileText: string): string {
   return fileText
     .replace(COPYRIGHT_LINE, '')
     .replace(TITLE_LINE, '')
+    .replace(RULE_LINE, '')
     .split(/\n\s*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean)
@@ -97,7 +99,9 @@ function groupByTerms(works: LicensedWork[]) {
     const copyrightLines = fileText.match(COPYRIGHT_LINE) ?? [];
     group.works.push({
       name,
-      copyright: copyrightLines.map(line => line.trim()).join('\n'),
+      copyright: [...new Set(copyrightLines.map(line => line.trim()))].join(
+        '\n',
+      ),
     });
     groups.set(key, group);
   }

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { formatLocality } from '../domain/locality';
 import { hasHalalClaim } from '../domain/placeClaims';
 import type { Place } from '../domain/types';
 import { OpenStatus } from '../features/hours/OpenStatus';
 import { NextIqamahBadge } from '../features/iqamah/NextIqamahBadge';
 import { useDistanceText } from '../hooks/useDistanceText';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createThemedStyles } from '../styles/theme';
 import { radii, shadows, spacing } from '../styles/tokens';
 import { Badge } from './Badge';
@@ -21,29 +22,25 @@ interface Props {
   onPress(): void;
   /** Omits the tile and the hours, and keeps each text on one line. */
   isCompact?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A place as a card. Screen readers take its label from its texts. */
-export function PlaceRow({ place, onPress, isCompact, style }: Props) {
+export function PlaceRow({ place, onPress, isCompact }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const distanceText = useDistanceText(place);
   return (
-    <Touchable
-      testID="place-row"
-      onPress={() => onPress()}
-      style={[styles.card, style]}
-    >
+    <Touchable testID="place-row" onPress={() => onPress()} style={styles.card}>
       {!isCompact && (
         <CategoryTile category={place.category} size={TILE_SIZE} />
       )}
       <View style={styles.content}>
-        <View style={styles.titleRow}>
+        <View style={!hasLargeText && styles.titleRow}>
           <Text
             variant="rowTitle"
             numberOfLines={isCompact ? 1 : 3}
-            style={styles.name}
+            style={!hasLargeText && styles.name}
           >
             {place.name}
           </Text>

@@ -4,7 +4,7 @@ const ERROR_TYPE_PATTERN = /^[A-Za-z]{0,40}(Error|Exception)$/;
 const FRAME_PATTERN =
   /^\s+at (?:async |new )?(?:([\w$.<>?]+) )?.*:(\d+:\d+)\)?$/;
 
-export interface ErrorSummary {
+interface ErrorSummary {
   errorType: string;
   /** Code locations, innermost first, as "functionName line:column". */
   frames: string[];

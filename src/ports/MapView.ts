@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { MapPoint } from '../domain/map/MapPoint';
+import type { MapPoint, PinPoint } from '../domain/map/MapPoint';
 import type { Camera, Size } from '../domain/map/projection';
 import type { Coordinates } from '../domain/types';
 
@@ -12,7 +12,7 @@ export interface MapViewProps {
   /** Clustered again only when the array's identity changes. */
   points: MapPoint[];
   /** Drawn enlarged and above the clusters. It need not be one of `points`. */
-  selectedPoint?: MapPoint;
+  selectedPoint?: PinPoint;
   /** Drawn as a dot. It must not move the camera or reach the provider's servers. */
   userPosition?: Coordinates;
   /** The view moves to each new value. */

@@ -51,6 +51,13 @@ const openOfflineMaps = ({ navigate }: SceneContext) => navigate('OfflineMaps');
 export const scenes: Scene[] = [
   { name: 'map-country', prepare: openMap },
   {
+    name: 'map-filters',
+    async prepare(context) {
+      await openMap(context);
+      await pressButton(context, context.t('browse.filters.title'));
+    },
+  },
+  {
     name: 'map-near-me',
     async prepare(context) {
       await searchOnMap(context, 'manila');

@@ -12,3 +12,7 @@ export interface Town extends Coordinates {
   province: Province;
   placeCount: number;
 }
+
+/** A listed place, or a pin placed in the form before a category is chosen. */
+export type PinPoint = Omit<MapPoint, 'category'> &
+  Partial<Pick<MapPoint, 'category'>>;

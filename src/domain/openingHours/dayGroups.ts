@@ -2,7 +2,7 @@ import type { TimeRange, WeeklyHours } from './parseOpeningHours';
 
 const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
-export interface DayGroup {
+interface DayGroup {
   weekdays: number[];
   ranges: TimeRange[];
 }

@@ -4,6 +4,7 @@ import { ActionRow } from './ActionRow';
 import { CategoryTiles } from './CategoryTiles';
 import { ResultNotes } from './ResultNotes';
 import { ResultSummary } from './ResultSummary';
+import { useHasCategoryTiles } from './useHasCategoryTiles';
 import type { PlaceResults } from './usePlaceResults';
 
 interface Props {
@@ -21,9 +22,10 @@ export function BrowseHeader({
   onFiltersPress,
   ...actionProps
 }: Props) {
+  const hasCategoryTiles = useHasCategoryTiles();
   return (
     <View>
-      <CategoryTiles />
+      {hasCategoryTiles && <CategoryTiles />}
       <ActionRow {...actionProps} />
       <ResultSummary
         totalCount={results.totalCount}

@@ -8,6 +8,7 @@ import { CATEGORIES } from '../../domain/types';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../styles/theme';
 import { radii, shadows, sizes, spacing } from '../../styles/tokens';
+import { getCategoryLabel } from './filterLabels';
 import { useBrowseFilters } from './useBrowseQuery';
 
 const OPTIONS = [undefined, ...CATEGORIES];
@@ -30,9 +31,7 @@ export function CategoryTiles() {
       {OPTIONS.map(category => {
         const isSelected = category === filters.category;
         const color = isSelected ? 'onText' : 'secondaryText';
-        const label = category
-          ? t(`common.categories.${category}`)
-          : t('browse.allCategories');
+        const label = getCategoryLabel(t, category);
         return (
           <Touchable
             key={label}

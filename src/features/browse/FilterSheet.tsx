@@ -6,11 +6,13 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import type { PlaceQuery } from '../../domain/directory';
-import { BADGES, type Badge } from '../../domain/types';
+import { BADGES, CATEGORIES, type Badge } from '../../domain/types';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../styles/tokens';
 import { CityOptions } from './CityOptions';
+import { getCategoryLabel } from './filterLabels';
 import { useBrowseFilters } from './useBrowseQuery';
+import { useHasCategoryTiles } from './useHasCategoryTiles';
 
 const HOURS_OPTIONS = ['any', 'open', 'unknown'] as const;
 
@@ -35,7 +37,8 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
 export function FilterSheet({ query, totalCount, onClose }: Props) {
   const { t } = useTranslation();
   const { setFilters } = useServices().browse;
-  const { badges, hours, province } = useBrowseFilters();
+  const { badges, category, hours, province } = useBrowseFilters();
+  const hasCategoryTiles = useHasCategoryTiles();
 
   function toggleBadge(badge: Badge) {
     const otherBadges = badges.filter(other => other !== badge);
@@ -55,7 +58,12 @@ export function FilterSheet({ query, totalCount, onClose }: Props) {
             variant="link"
             label={t('browse.filters.reset')}
             onPress={() =>
-              setFilters({ badges: [], city: undefined, hours: 'any' })
+              setFilters({
+                badges: [],
+                city: undefined,
+                hours: 'any',
+                category: hasCategoryTiles ? category : undefined,
+              })
             }
           />
           <Button
@@ -66,6 +74,21 @@ export function FilterSheet({ query, totalCount, onClose }: Props) {
         </View>
       }
     >
+      {!hasCategoryTiles && (
+        <Section title={t('browse.categoryLabel')}>
+          <View role="radiogroup" style={styles.row}>
+            {[undefined, ...CATEGORIES].map(option => (
+              <Chip
+                key={option ?? 'all'}
+                role="radio"
+                label={getCategoryLabel(t, option)}
+                isSelected={option === category}
+                onPress={() => setFilters({ category: option })}
+              />
+            ))}
+          </View>
+        </Section>
+      )}
       <Section title={t('browse.filters.badges')}>
         <View style={styles.row}>
           {BADGES.map(badge => (

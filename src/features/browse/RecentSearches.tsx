@@ -7,8 +7,8 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
+import { useSaveErrorHandler } from '../../components/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import { sizes, spacing } from '../../styles/tokens';
 import { useSubmitSearch } from './useSubmitSearch';
@@ -19,6 +19,7 @@ export function RecentSearches() {
   const { browse, recentSearches, reportError } = useServices();
   const searches = useStore(recentSearches.store);
   const suggestions = useSuggestedSearches();
+  const handleSaveError = useSaveErrorHandler();
   const submitSearch = useSubmitSearch();
 
   useEffect(() => {
@@ -33,10 +34,6 @@ export function RecentSearches() {
     });
     return () => subscription.remove();
   }, [browse]);
-
-  function showSaveError() {
-    showToast(t('common.saveFailed'), { icon: 'alert-circle' });
-  }
 
   return (
     <ScrollView
@@ -53,7 +50,7 @@ export function RecentSearches() {
             <Button
               variant="link"
               label={t('browse.recent.clear')}
-              onPress={() => recentSearches.deleteAll().catch(showSaveError)}
+              onPress={() => recentSearches.deleteAll().catch(handleSaveError)}
             />
           </View>
           <ListCard>
@@ -78,7 +75,7 @@ export function RecentSearches() {
                   variant="plain"
                   label={t('browse.recent.remove', { text })}
                   onPress={() =>
-                    recentSearches.removeSearch(text).catch(showSaveError)
+                    recentSearches.removeSearch(text).catch(handleSaveError)
                   }
                 />
               </View>

@@ -8,6 +8,7 @@ import { useServices } from '../../hooks/useServices';
 import { sizes, spacing } from '../../styles/tokens';
 import { getSheetFilterLabels } from './filterLabels';
 import { useBrowseFilters } from './useBrowseQuery';
+import { useHasCategoryTiles } from './useHasCategoryTiles';
 
 interface Props {
   totalCount: number | undefined;
@@ -20,7 +21,12 @@ export function ResultSummary({ totalCount, onFiltersPress }: Props) {
   const { browse, position } = useServices();
   const { coordinates, isApproximate } = useStore(position.store);
   const isList = useStore(browse.store, state => state.view === 'list');
-  const filterLabels = getSheetFilterLabels(t, useBrowseFilters());
+  const includesCategory = !useHasCategoryTiles();
+  const filterLabels = getSheetFilterLabels(
+    t,
+    useBrowseFilters(),
+    includesCategory,
+  );
   const orderLabel = t(
     `browse.order.${isApproximate ? 'approximate' : 'nearest'}`,
   );

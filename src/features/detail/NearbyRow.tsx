@@ -5,6 +5,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatDistance } from '../../domain/distance';
 import { findHalalBadge } from '../../domain/placeClaims';
 import type { Place } from '../../domain/types';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 
 interface Props {
   place: Place;
@@ -14,6 +15,7 @@ interface Props {
 
 export function NearbyRow({ place, meters, onPress }: Props) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const badge = findHalalBadge(place);
   const locality = place.city || place.province;
   const caption = badge
@@ -28,11 +30,13 @@ export function NearbyRow({ place, meters, onPress }: Props) {
       <PlaceSummary
         category={place.category}
         name={place.name}
-        caption={caption}
+        caption={hasLargeText ? `${distance} · ${caption}` : caption}
         trailing={
-          <Text variant="label" color="accent">
-            {distance}
-          </Text>
+          !hasLargeText && (
+            <Text variant="label" color="accent">
+              {distance}
+            </Text>
+          )
         }
       />
     </Touchable>

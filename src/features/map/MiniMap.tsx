@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { MapPoint } from '../../domain/map/MapPoint';
+import type { MapPoint, PinPoint } from '../../domain/map/MapPoint';
 import { createThemedStyles } from '../../styles/theme';
 import { radii } from '../../styles/tokens';
 import { MapCanvas } from './MapCanvas';
@@ -13,7 +13,7 @@ const NO_POINTS: MapPoint[] = [];
 function ignoreEvent() {}
 
 interface Props {
-  place: MapPoint;
+  place: PinPoint;
 }
 
 /** A still map around one place. */

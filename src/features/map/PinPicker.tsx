@@ -26,12 +26,11 @@ export function PinPicker({
 }: Props) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const pinCategory = category ?? 'food';
+
   const name = t('map.pin.name');
   const pin = useMemo(
-    () =>
-      value && { ...value, id: 'pin', name, city: '', category: pinCategory },
-    [value, name, pinCategory],
+    () => value && { ...value, id: 'pin', name, city: '', category },
+    [value, name, category],
   );
 
   function openPicker() {

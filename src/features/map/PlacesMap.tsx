@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { panCamera } from '../../domain/map/camera';
 import type { MapPoint } from '../../domain/map/MapPoint';
 import { toScreenPoint, type Size } from '../../domain/map/projection';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useServices } from '../../hooks/useServices';
 import { radii } from '../../styles/tokens';
 import { MapCanvas } from './MapCanvas';
@@ -12,8 +13,6 @@ import { useFittedCamera } from './useFittedCamera';
 
 /** Points between a selected pin and its mini card, which fit the pin's label. */
 const LABEL_CLEARANCE = 28;
-/** On a lower map, a full mini card and the controls leave no room for the pin. */
-const MIN_FULL_CARD_MAP_HEIGHT = 360;
 /** The highest tip that keeps a selected pin clear of the header's corners. */
 const MIN_PIN_Y = radii.hero + SELECTED_PIN_SIZE.height;
 
@@ -48,7 +47,8 @@ export function PlacesMap({ points, filterKey, size }: Props) {
     [points, selectedIds],
   );
 
-  const isCompact = size.height < MIN_FULL_CARD_MAP_HEIGHT;
+  // In a short window, a full mini card and the controls would leave no room for the pin.
+  const isCompact = useIsShortWindow();
 
   function panAboveMiniCards(cardTop: number) {
     const [point] = selectedPoints;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { showToast } from '../../components/Toast';
+import { useSaveErrorHandler } from '../../components/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import type { SavedPlace } from '../../services/savedPlacesService';
 
@@ -9,22 +10,22 @@ export function useSavedPlaces() {
   const { t } = useTranslation();
   const service = useServices().savedPlaces;
   const savedPlaces = useStore(service.store);
-
-  function showFailure(): void {
-    showToast(t('common.saveFailed'), { icon: 'alert-circle' });
-  }
+  const handleSaveError = useSaveErrorHandler();
 
   function savePlace(place: SavedPlace): void {
     service
       .savePlace(place)
-      .then(() => showToast(t('saved.added'), { icon: 'heart' }), showFailure);
+      .then(
+        () => showToast(t('saved.added'), { icon: 'heart' }),
+        handleSaveError,
+      );
   }
 
   function removePlace(place: SavedPlace): void {
     const action = { label: t('common.undo'), onPress: () => savePlace(place) };
     service
       .removePlace(place.id)
-      .then(() => showToast(t('saved.removed'), { action }), showFailure);
+      .then(() => showToast(t('saved.removed'), { action }), handleSaveError);
   }
 
   return { savedPlaces, savePlace, removePlace };

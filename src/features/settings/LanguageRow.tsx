@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
 import { OptionRow } from '../../components/OptionRow';
-import { showToast } from '../../components/Toast';
+import { useSaveErrorHandler } from '../../components/useSaveErrorHandler';
 import { useServices } from '../../hooks/useServices';
 import {
   getSystemLanguage,
@@ -16,6 +16,7 @@ export function LanguageRow() {
   const { t } = useTranslation();
   const { preferences, deviceInfo } = useServices();
   const { languageChoice } = useStore(preferences.store);
+  const handleSaveError = useSaveErrorHandler();
   const [isChoosing, setIsChoosing] = useState(false);
   const language =
     languageChoice === 'system'
@@ -24,9 +25,7 @@ export function LanguageRow() {
 
   function selectChoice(choice: LanguageChoice) {
     setIsChoosing(false);
-    preferences
-      .setLanguageChoice(choice)
-      .catch(() => showToast(t('common.saveFailed'), { icon: 'alert-circle' }));
+    preferences.setLanguageChoice(choice).catch(handleSaveError);
   }
 
   return (

@@ -51,12 +51,12 @@ export const detail: Translation<typeof english> = {
       'Inalis na sa direktoryo ang lugar na ito. Maaaring nagsara o lumipat na ito.',
   },
   noDirectory: {
-    title: 'Walang direktoryo sa teleponong ito',
+    title: 'Walang direktoryo sa phone na ito',
     message: 'I-download ito sa Hanapin para makita ang lugar na ito.',
   },
   failed: {
     title: 'Hindi mabuksan ang lugar na ito',
-    message: 'Hindi mabasa ang direktoryo sa teleponong ito.',
+    message: 'Hindi mabasa ang direktoryo sa phone na ito.',
   },
   browse: 'Maghanap ng lugar',
   subcategories: {

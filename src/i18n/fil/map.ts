@@ -29,12 +29,11 @@ export const map: Translation<typeof english> = {
     title: 'Mga offline na mapa',
     introTitle: 'Mga kalye kahit walang signal',
     intro:
-      'I-download ang mga kalye sa paligid ng mga nakalistang lugar sa isang probinsiya. Mag-Wi-Fi kung maaari.',
+      'I-download ang mga kalye sa paligid ng mga nakalistang lugar sa isang probinsya. Mag-Wi-Fi kung maaari.',
     downloaded: 'Nasa phone na ito',
-    available: 'Mga probinsiya',
-    search: 'Maghanap ng probinsiya',
-    noMatch:
-      'Walang probinsiyang may nakalistang lugar na tugma sa “{{text}}”.',
+    available: 'Mga probinsya',
+    search: 'Maghanap ng probinsya',
+    noMatch: 'Walang probinsyang may nakalistang lugar na tugma sa “{{text}}”.',
     download: 'I-download ang {{province}}',
     retry: 'Subukan muli ang {{province}}',
     cancel: 'Kanselahin ang {{province}}',
@@ -45,7 +44,7 @@ export const map: Translation<typeof english> = {
     failed: 'Hindi natapos ang download',
     completeToast: 'Handa na offline ang {{province}}',
     failedToast: 'Hindi ma-download ang {{province}}',
-    limitToast: 'Puno na ang mga mapa. Magbura muna ng isang probinsiya.',
+    limitToast: 'Puno na ang mga mapa. Magbura muna ng isang probinsya.',
     deleteTitle: 'Burahin ang mapa ng {{province}}?',
     deleteMessage:
       'Mananatili sa phone mo ang mga lugar nito. Kailangan ng koneksiyon para ma-download muli ang mga kalye.',
@@ -53,11 +52,11 @@ export const map: Translation<typeof english> = {
     offlineTitle: 'Offline ka',
     offlineMessage:
       'Kumonekta para mag-download ng mapa. Gumagana pa rin ang mga naka-save.',
-    unavailableTitle: 'Walang mapa ng kalye sa bersiyong ito',
+    unavailableTitle: 'Walang mapa ng kalye sa bersyong ito',
     unavailableMessage:
       'Walang kailangang i-download. Nasa phone mo na ang baybayin, mga bayan at lahat ng pin.',
     emptyTitle: 'I-download muna ang direktoryo',
     emptyMessage: 'Sakop ng mga mapa ang paligid ng mga nakalistang lugar.',
-    loadFailed: 'Hindi mailista ang mga probinsiya',
+    loadFailed: 'Hindi mailista ang mga probinsya',
   },
 };

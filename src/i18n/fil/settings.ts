@@ -31,7 +31,7 @@ export const settings: Translation<typeof english> = {
   },
   language: {
     title: 'Wika',
-    system: 'Kapareho ng telepono',
+    system: 'Kapareho ng phone',
     en: 'English',
     fil: 'Filipino',
   },
@@ -39,16 +39,16 @@ export const settings: Translation<typeof english> = {
     title: 'Burahin ang lahat ng data ko',
     question: 'Burahin ang lahat ng data mo?',
     message:
-      'Aalisin sa teleponong ito ang mga paalala at alerto, naka-save na lugar, isinumite at draft, kamakailang hinanap, offline na mapa, at ang crash log. Hindi na maipapadala ang mga nakapila pa.\n\nMananatili ang direktoryo. Hindi na ito mababawi.',
+      'Aalisin sa phone na ito ang mga paalala at abiso, naka-save na lugar, isinumite at draft, kamakailang hinanap, offline na mapa, at ang crash log. Hindi na maipapadala ang mga nakapila pa.\n\nMananatili ang direktoryo. Hindi na ito mababawi.',
     confirm: 'Burahin lahat',
     done: 'Nabura na ang data mo',
     failed: 'May data kang hindi nabura',
-    failedMessage: 'Nasa telepono pa ito. Subukan ulit, o i-restart ang app.',
+    failedMessage: 'Nasa phone pa ito. Subukan ulit, o i-restart ang app.',
   },
   crashLog: {
     title: 'Crash log',
     intro:
-      'Nakatala rito kung saan sa app nagka-error. Wala itong pagkakakilanlan, lokasyon o anumang na-type mo, at lalabas lang ito sa telepono kung ibabahagi mo.',
+      'Nakatala rito kung saan sa app nagka-error. Wala itong pagkakakilanlan, lokasyon o anumang na-type mo, at lalabas lang ito sa phone kung ibabahagi mo.',
     entryCaption: '{{date}} · bersyon {{version}}',
     share: 'Ibahagi ang crash log',
     clear: 'Burahin ang log',
@@ -57,12 +57,12 @@ export const settings: Translation<typeof english> = {
     introTitle: 'Walang personal na laman',
     emptyTitle: 'Walang naitalang crash',
     emptyMessage:
-      'Kapag nagka-error ang app, may maikling talang lalabas dito. Mananatili ito sa telepono maliban kung ibabahagi mo.',
+      'Kapag nagka-error ang app, may maikling talang lalabas dito. Mananatili ito sa phone maliban kung ibabahagi mo.',
   },
   recovery: {
     title: 'Nagkaproblema',
     message:
-      'Hindi maipakita ang screen na ito. Nasa telepono pa rin ang iyong mga paalala, naka-save na lugar at isinumite.',
+      'Hindi maipakita ang screen na ito. Nasa phone pa rin ang iyong mga paalala, naka-save na lugar at isinumite.',
     retry: 'Subukan ulit',
   },
   disclaimer: {
@@ -97,10 +97,10 @@ export const settings: Translation<typeof english> = {
     summary: 'Walang account, sign-up, ads o tracking.',
     location: {
       title: 'Ang lokasyon mo',
-      text: 'Kinukuha lang ng app ang lokasyon mo habang naka-on ang paghahanap ng malapit sa iyo. Sa teleponong ito kinukuwenta ang layo. Hindi kailanman sine-save o ipinapadala ang lokasyon mo.',
+      text: 'Kinukuha lang ng app ang lokasyon mo habang naka-on ang paghahanap ng malapit sa iyo. Sa phone na ito kinukuwenta ang layo. Hindi kailanman sine-save o ipinapadala ang lokasyon mo.',
     },
     stored: {
-      title: 'Nakatago sa teleponong ito',
+      title: 'Nakatago sa phone na ito',
       text: 'Ang iyong mga paalala, naka-save na lugar, kamakailang hinanap, isinumite, draft, offline na mapa at settings. Walang ipinapadala kapag naghahanap ka. Lalabas lang ang crash log kung ibabahagi mo ito.',
     },
     server: {
@@ -113,7 +113,7 @@ export const settings: Translation<typeof english> = {
     },
     deletion: {
       title: 'Pagbura ng data mo',
-      text: 'Nililinis ng “Burahin ang lahat ng data ko” sa Settings ang teleponong ito. Mananatili ang direktoryo, wika at oras ng mga huli mong pagsumite, para sa limitasyon kada oras. Hindi nito mababawi ang naipadala na.',
+      text: 'Nililinis ng “Burahin ang lahat ng data ko” sa Settings ang phone na ito. Mananatili ang direktoryo, wika at oras ng mga huli mong pagsumite, para sa limitasyon kada oras. Hindi nito mababawi ang naipadala na.',
     },
   },
   sources: {

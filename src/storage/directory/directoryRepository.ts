@@ -116,8 +116,7 @@ export function createDirectoryRepository(
     getCityCounts: query => countByColumn('city', query),
     getTowns: () =>
       database.query(
-        `SELECT city AS name, province, avg(lat) AS lat, avg(lng) AS lng, count(*) AS placeCount
-          FROM places WHERE city != '' GROUP BY province, city ORDER BY placeCount DESC`,
+        'SELECT name, province, lat, lng, place_count AS placeCount FROM towns ORDER BY place_count DESC',
       ),
   };
 }

@@ -46,6 +46,7 @@ const RESET_STATEMENTS = [
   'DELETE FROM opening_periods',
   'DROP TABLE IF EXISTS place_search',
   'DROP TABLE IF EXISTS search_words',
+  'DROP TABLE IF EXISTS towns',
   // The text is normalised already, so the tokenizer only has to split it.
   `CREATE VIRTUAL TABLE place_search USING fts5(
     name, generic_name, category, details,
@@ -59,6 +60,10 @@ const FINISH_STATEMENTS = [
   "CREATE VIRTUAL TABLE temp.search_vocabulary USING fts5vocab('main', 'place_search', 'row')",
   'INSERT INTO search_words SELECT term, doc FROM temp.search_vocabulary',
   'DROP TABLE temp.search_vocabulary',
+  // Every map labels towns, and grouping all places each time would delay Detail.
+  `CREATE TABLE towns AS
+    SELECT city AS name, province, avg(lat) AS lat, avg(lng) AS lng, count(*) AS place_count
+    FROM places WHERE city != '' GROUP BY province, city`,
 ];
 
 interface IndexedPlace extends SearchDocument {

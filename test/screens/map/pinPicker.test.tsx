@@ -106,3 +106,8 @@ it('starts on the typed city, however it is spelled', async () => {
     getDistanceMeters(device.map.props!.camera.center, place),
   ).toBeLessThan(500);
 });
+
+it('gives the pin no category until one is chosen', async () => {
+  const map = await placePin();
+  expect(map.props?.selectedPoint).toHaveProperty('category', undefined);
+});

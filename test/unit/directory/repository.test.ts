@@ -131,3 +131,17 @@ test('counts places per city of a province', async () => {
     { name: 'Pasay', placeCount: 1 },
   ]);
 });
+
+test('a file of schema version 1 gains its towns at the next launch', async () => {
+  const { database, launch } = await setUpDirectory(
+    buildSnapshot([buildPlace({ city: 'Pasay' })]),
+  );
+  await database.executeBatch([
+    { sql: 'DROP TABLE towns' },
+    { sql: 'PRAGMA user_version = 1' },
+  ]);
+
+  expect(await launch().repository.getTowns()).toMatchObject([
+    { name: 'Pasay', placeCount: 1 },
+  ]);
+});

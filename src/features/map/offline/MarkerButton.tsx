@@ -27,7 +27,9 @@ export const MarkerButton = memo(function Button({
     const { name, category } = marker.point;
     return (
       <Touchable
-        aria-label={`${name}, ${t(`common.category.${category}`)}`}
+        aria-label={
+          category ? `${name}, ${t(`common.category.${category}`)}` : name
+        }
         aria-expanded={isSelected}
         hasHaptic
         onPress={() => onPress(marker)}

@@ -1,5 +1,5 @@
 import { parsePosition } from '../../../domain/map/clustering';
-import type { MapPoint } from '../../../domain/map/MapPoint';
+import type { PinPoint } from '../../../domain/map/MapPoint';
 import {
   getVisibleBounds,
   toScreenPoint,
@@ -11,7 +11,7 @@ import type { ClusterIndex } from './clusterIndex';
 
 export interface Pin extends Point {
   kind: 'pin';
-  point: MapPoint;
+  point: PinPoint;
 }
 
 interface Cluster extends Point {
@@ -27,7 +27,7 @@ interface Cluster extends Point {
 
 export type Marker = Pin | Cluster;
 
-export function createPin(point: MapPoint, viewport: Viewport): Pin {
+export function createPin(point: PinPoint, viewport: Viewport): Pin {
   return { kind: 'pin', point, ...toScreenPoint(point, viewport) };
 }
 
@@ -35,7 +35,7 @@ export function createPin(point: MapPoint, viewport: Viewport): Pin {
 export function findMarkers(
   index: ClusterIndex,
   viewport: Viewport,
-  selectedPoint?: MapPoint,
+  selectedPoint?: PinPoint,
 ): Marker[] {
   const { west, south, east, north } = getVisibleBounds(viewport);
   const { tree, zoom } = index.getTree(viewport);
