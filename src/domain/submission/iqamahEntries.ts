@@ -8,16 +8,7 @@ type SubmittedIqamahTime = NonNullable<SubmissionBody['iqamahTimes']>[number];
 
 export const MAX_OFFSET_MINUTES = constraints.OffsetMinutes.maximum;
 export const MAX_SESSION_INDEX = constraints.SessionIndex.maximum;
-
-// The server's PlausibleClockRanges. A test keeps the two tables equal.
-const PLAUSIBLE_RANGES: Record<Prayer, [string, string]> = {
-  fajr: ['03:00', '07:00'],
-  dhuhr: ['11:00', '15:30'],
-  asr: ['14:00', '18:30'],
-  maghrib: ['17:00', '19:45'],
-  isha: ['18:00', '23:59'],
-  jumuah: ['11:00', '15:30'],
-};
+const PLAUSIBLE_RANGES = constraints.ClockTime['x-plausible-ranges'];
 
 /** Both bounds are inclusive, in minutes since midnight. */
 export function getPlausibleRange(prayer: Prayer) {
