@@ -41,13 +41,15 @@ func (clockRange ClockRange) Contains(clockTime string) bool {
 // PlausibleClockRanges bounds the iqamah of each prayer anywhere in the
 // Philippines. Each range is under 12 hours long, so it also resolves a time
 // that lacks AM or PM.
-var PlausibleClockRanges = map[api.Prayer]ClockRange{
-	api.PrayerFajr:    {"03:00", "07:00"},
-	api.PrayerDhuhr:   {"11:00", "15:30"},
-	api.PrayerAsr:     {"14:00", "18:30"},
-	api.PrayerMaghrib: {"17:00", "19:45"},
-	api.PrayerIsha:    {"18:00", "23:59"},
-	api.PrayerJumuah:  {"11:00", "15:30"},
+var PlausibleClockRanges = readPlausibleClockRanges()
+
+func readPlausibleClockRanges() map[api.Prayer]ClockRange {
+	ranges := map[api.Prayer]ClockRange{}
+	for prayer, value := range api.GetSchema("ClockTime").Extensions["x-plausible-ranges"].(map[string]any) {
+		bounds := value.([]any)
+		ranges[api.Prayer(prayer)] = ClockRange{Earliest: bounds[0].(string), Latest: bounds[1].(string)}
+	}
+	return ranges
 }
 
 var clockTimePattern = regexp.MustCompile(api.GetSchema("ClockTime").Pattern)
