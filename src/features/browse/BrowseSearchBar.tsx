@@ -5,6 +5,7 @@ import { Logo } from '../../components/Logo';
 import { SearchField } from '../../components/SearchField';
 import { useServices } from '../../hooks/useServices';
 import { sizes } from '../../styles/tokens';
+import { useCloseSearchOnBack } from './useCloseSearchOnBack';
 import { useSubmitSearch } from './useSubmitSearch';
 
 interface Props {
@@ -17,6 +18,7 @@ export function BrowseSearchBar({ isClosable }: Props) {
   const { browse } = useServices();
   const inputText = useStore(browse.store, state => state.inputText);
   const submitSearch = useSubmitSearch();
+  useCloseSearchOnBack();
 
   return (
     <SearchField
