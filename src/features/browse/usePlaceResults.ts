@@ -28,6 +28,8 @@ export function usePlaceResults(query: PlaceQuery) {
           { ...query, origin },
           { offset: pageParam, limit: PAGE_SIZE },
         ),
+      // Before the directory opens, a page would be read again under its `meta`.
+      enabled: meta !== null,
       initialPageParam: 0,
       getNextPageParam: ({ totalCount }, _pages, offset) =>
         offset + PAGE_SIZE < totalCount ? offset + PAGE_SIZE : undefined,
