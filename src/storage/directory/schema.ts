@@ -79,11 +79,7 @@ const INITIAL_SCHEMA = [
  * `DROP TABLE IF EXISTS place_search`: everything derived is then rebuilt
  * from the documents at the next launch.
  */
-const MIGRATIONS = [
-  INITIAL_SCHEMA,
-  // Adds the derived table towns.
-  ['DROP TABLE IF EXISTS place_search'],
-];
+const MIGRATIONS = [INITIAL_SCHEMA];
 
 export async function migrateSchema(database: SqlDatabase): Promise<void> {
   const [row] = await database.query<{ user_version: number }>(

@@ -132,13 +132,13 @@ test('counts places per city of a province', async () => {
   ]);
 });
 
-test('a file of schema version 1 gains its towns at the next launch', async () => {
+test('the towns are rebuilt with a missing search index', async () => {
   const { database, launch } = await setUpDirectory(
     buildSnapshot([buildPlace({ city: 'Pasay' })]),
   );
   await database.executeBatch([
     { sql: 'DROP TABLE towns' },
-    { sql: 'PRAGMA user_version = 1' },
+    { sql: 'DROP TABLE place_search' },
   ]);
 
   expect(await launch().repository.getTowns()).toMatchObject([
