@@ -4,7 +4,7 @@ import {
 } from '../../src/ports/PositionProvider';
 import type { PreviewSettings } from './settings';
 
-const QUIAPO = { lat: 14.5958, lng: 120.9853 };
+export const QUIAPO = { lat: 14.5958, lng: 120.9853 };
 const MARAWI = { lat: 8.0001, lng: 124.2928 };
 
 function getBrowserPosition(): Promise<PositionResult> {
