@@ -31,6 +31,7 @@ interface Props {
   navigationRef?: NavigationContainerRefWithCurrent<RootStackParamList>;
 }
 
+/** With `getComponent`, Metro's inline requires load a screen only when it opens. */
 export function RootNavigator(props: Props) {
   const { preferences } = useServices();
   const ownNavigationRef = useNavigationContainerRef<RootStackParamList>();
@@ -64,29 +65,41 @@ export function RootNavigator(props: Props) {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen
               name="ReminderSettings"
-              component={ReminderSettingsScreen}
+              getComponent={() => ReminderSettingsScreen}
             />
-            <Stack.Screen name="OfflineMaps" component={OfflineMapsScreen} />
+            <Stack.Screen
+              name="OfflineMaps"
+              getComponent={() => OfflineMapsScreen}
+            />
             <Stack.Screen
               name="PlaceDetail"
-              component={PlaceDetailScreen}
+              getComponent={() => PlaceDetailScreen}
               getId={({ params }) => params?.placeId}
             />
-            <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
-            <Stack.Screen name="Privacy" component={PrivacyScreen} />
-            <Stack.Screen name="DataSources" component={DataSourcesScreen} />
-            <Stack.Screen name="CrashLog" component={CrashLogScreen} />
+            <Stack.Screen
+              name="Disclaimer"
+              getComponent={() => DisclaimerScreen}
+            />
+            <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+            <Stack.Screen
+              name="DataSources"
+              getComponent={() => DataSourcesScreen}
+            />
+            <Stack.Screen name="CrashLog" getComponent={() => CrashLogScreen} />
             <Stack.Screen
               name="SubmissionForm"
-              component={SubmissionFormScreen}
+              getComponent={() => SubmissionFormScreen}
             />
             <Stack.Screen
               name="MySubmissions"
-              component={MySubmissionsScreen}
+              getComponent={() => MySubmissionsScreen}
             />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen
+            name="Onboarding"
+            getComponent={() => OnboardingScreen}
+          />
         )}
       </Stack.Navigator>
     </NavigationContainer>

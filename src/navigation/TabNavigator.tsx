@@ -21,10 +21,10 @@ export function TabNavigator() {
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Browse" component={BrowseScreen} />
-      <Tab.Screen name="Saved" component={SavedScreen} />
-      <Tab.Screen name="Reminders" component={RemindersScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Browse" getComponent={() => BrowseScreen} />
+      <Tab.Screen name="Saved" getComponent={() => SavedScreen} />
+      <Tab.Screen name="Reminders" getComponent={() => RemindersScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
