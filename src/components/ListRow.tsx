@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../styles/tokens';
+import { listRowLayout } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,13 +36,7 @@ export function ListRow({ label, onPress, icon, value, isDestructive }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.input,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  row: listRowLayout,
   label: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../styles/tokens';
+import { listRowLayout } from '../styles/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,12 +36,6 @@ export function OptionRow({ label, isSelected, onPress, value }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.input,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  row: listRowLayout,
   label: { flex: 1 },
 });

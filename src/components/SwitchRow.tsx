@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../styles/theme';
-import { radii, sizes, spacing } from '../styles/tokens';
+import { listRowLayout, radii } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -60,13 +60,7 @@ export function SwitchRow({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: {
-    minHeight: sizes.input,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.sm,
-  },
+  row: listRowLayout,
   labels: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
   track: {

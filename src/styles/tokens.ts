@@ -19,6 +19,14 @@ export const sizes = {
   tabBarOverhang: 28,
 } as const;
 
+export const listRowLayout = {
+  minHeight: sizes.input,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.md,
+  paddingVertical: spacing.sm,
+} as const;
+
 export const shadows = {
   card: '0 2px 8px rgba(0, 0, 0, 0.06)',
   raised: '0 6px 20px rgba(0, 0, 0, 0.16)',
