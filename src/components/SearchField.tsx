@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { createThemedStyles, useColors } from '../styles/theme';
 import {
   fonts,
@@ -32,6 +33,8 @@ export function SearchField({
   const colors = useColors();
   const styles = useStyles();
   const hasText = inputProps.value !== '';
+  // On a narrow screen the placeholder needs the icon's space.
+  const hasSearchIcon = !useIsNarrowWindow() && !hasText;
   return (
     <View style={[styles.field, styles[variant]]}>
       {leading}
@@ -46,14 +49,15 @@ export function SearchField({
         style={[styles.input, hasText && styles.inputWithText]}
         {...inputProps}
       />
-      {hasText ? (
+      {hasText && (
         <IconButton
           icon="x"
           variant="plain"
           label={t('common.clearText')}
           onPress={() => inputProps.onChangeText('')}
         />
-      ) : (
+      )}
+      {hasSearchIcon && (
         <View style={styles.searchIcon}>
           <Icon name="search" color="secondaryText" />
         </View>

@@ -36,6 +36,17 @@ async function openPinPicker(context: SceneContext, province: string) {
   await pressButton(context, t('map.pin.place'));
 }
 
+async function zoomPinPicker(context: SceneContext) {
+  const { page, t } = context;
+  await openPinPicker(context, 'Cebu');
+  const confirmButton = page.getByRole('button', {
+    name: t('map.pin.confirm'),
+  });
+  while (await confirmButton.isDisabled()) {
+    await pressButton(context, t('map.zoomIn'));
+  }
+}
+
 async function startDownload(context: SceneContext, province: string) {
   await pressButton(context, context.t('map.offline.download', { province }));
 }
@@ -107,19 +118,13 @@ export const scenes: Scene[] = [
     name: 'pin-picker-zoomed-out',
     prepare: context => openPinPicker(context, 'Metro Manila'),
   },
-  { name: 'pin-picker', prepare: context => openPinPicker(context, 'Cebu') },
+  { name: 'pin-picker', prepare: zoomPinPicker },
   {
     name: 'pin-placed',
     async prepare(context) {
       const { page, t } = context;
-      await openPinPicker(context, 'Cebu');
-      const confirmButton = page.getByRole('button', {
-        name: t('map.pin.confirm'),
-      });
-      while (await confirmButton.isDisabled()) {
-        await pressButton(context, t('map.zoomIn'));
-      }
-      await confirmButton.click();
+      await zoomPinPicker(context);
+      await pressButton(context, t('map.pin.confirm'));
       await scrollToCenter(page.getByTestId('map-frame').last());
     },
   },

@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles, useColors } from '../../styles/theme';
 import { radii, shadows, sizes, spacing } from '../../styles/tokens';
 import { useBrowseFilters } from './useBrowseQuery';
 import { ViewToggle } from './ViewToggle';
-
-/** On a narrower screen Near me shows only its icon, to leave room for the province. */
-const MIN_LABEL_SCREEN_WIDTH = 350;
 
 interface Props {
   onProvincePress(): void;
@@ -24,7 +22,7 @@ export function ActionRow({ onProvincePress, onNearMePress }: Props) {
   const styles = useStyles();
   const { coordinates, isLocating } = useStore(useServices().position.store);
   const province = useBrowseFilters().province ?? t('browse.province.all');
-  const hasNearMeLabel = useWindowDimensions().width >= MIN_LABEL_SCREEN_WIDTH;
+  const hasNearMeLabel = !useIsNarrowWindow();
   const isNearMeOn = coordinates !== null;
   const nearMeColor = isNearMeOn ? 'onHighlight' : 'text';
   return (
