@@ -24,7 +24,7 @@ export const hasDaylightSaving =
   new Date(2027, 6).getTimezoneOffset();
 
 /** Formats a timestamp as "YYYY-MM-DD HH:mm" in Asia/Manila. */
-export function formatManilaTime(timestamp: number): string {
+function formatManilaTime(timestamp: number): string {
   const time = new Date(timestamp + millisecondsInDay / 3).toISOString();
   return `${formatIsoDate(getDayNumber(timestamp))} ${time.slice(11, 16)}`;
 }
