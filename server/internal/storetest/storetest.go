@@ -43,12 +43,12 @@ func CreateDatabase(ctx context.Context) (databaseURL string, drop func() error,
 		return "", nil, err
 	}
 	name := "gabay_test_" + strings.ToLower(rand.Text())
-	if err := execute(ctx, serverURL, "CREATE DATABASE "+name+" TEMPLATE template0 ENCODING 'UTF8'"); err != nil {
+	if err := executeStatement(ctx, serverURL, "CREATE DATABASE "+name+" TEMPLATE template0 ENCODING 'UTF8'"); err != nil {
 		return "", nil, err
 	}
 	parsedURL.Path = "/" + name
 	return parsedURL.String(), func() error {
-		return execute(context.WithoutCancel(ctx), serverURL, "DROP DATABASE "+name+" WITH (FORCE)")
+		return executeStatement(context.WithoutCancel(ctx), serverURL, "DROP DATABASE "+name+" WITH (FORCE)")
 	}, nil
 }
 
@@ -100,7 +100,7 @@ func (database *Database) RequirePlace(t testing.TB, id string) directory.Place 
 
 // Execute runs statement as an editor would in a database console.
 func (database *Database) Execute(t testing.TB, statement string) error {
-	return execute(t.Context(), database.URL, statement)
+	return executeStatement(t.Context(), database.URL, statement)
 }
 
 // QueryColumn returns the only column of the rows that query selects.
@@ -116,7 +116,7 @@ func QueryColumn[T any](t testing.TB, database *Database, query string) []T {
 	return values
 }
 
-func execute(ctx context.Context, databaseURL, statement string) error {
+func executeStatement(ctx context.Context, databaseURL, statement string) error {
 	connection, err := pgx.Connect(ctx, databaseURL)
 	if err != nil {
 		return err

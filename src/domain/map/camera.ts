@@ -3,10 +3,10 @@ import type { Coordinates } from '../types';
 import {
   getBounds,
   getWorldSize,
-  project,
+  projectCoordinates,
   TILE_SIZE,
   toCoordinates,
-  unproject,
+  unprojectPoint,
   type Bounds,
   type Camera,
   type Point,
@@ -29,30 +29,30 @@ export const COUNTRY_BOUNDS: Bounds = {
   north: constraints.Latitude.maximum,
 };
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
 export function clampCamera({ center, zoom }: Camera): Camera {
   return {
     center: {
-      lat: clamp(center.lat, COUNTRY_BOUNDS.south, COUNTRY_BOUNDS.north),
-      lng: clamp(center.lng, COUNTRY_BOUNDS.west, COUNTRY_BOUNDS.east),
+      lat: clampValue(center.lat, COUNTRY_BOUNDS.south, COUNTRY_BOUNDS.north),
+      lng: clampValue(center.lng, COUNTRY_BOUNDS.west, COUNTRY_BOUNDS.east),
     },
-    zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM),
+    zoom: clampValue(zoom, MIN_ZOOM, MAX_ZOOM),
   };
 }
 
 /** Returns the camera at which `bounds` just fills `size`. */
 export function fitBounds(bounds: Bounds, size: Size): Camera {
-  const northWest = project({ lat: bounds.north, lng: bounds.west });
-  const southEast = project({ lat: bounds.south, lng: bounds.east });
+  const northWest = projectCoordinates({ lat: bounds.north, lng: bounds.west });
+  const southEast = projectCoordinates({ lat: bounds.south, lng: bounds.east });
   const worldSize = Math.min(
     size.width / (southEast.x - northWest.x),
     size.height / (southEast.y - northWest.y),
   );
   return {
-    center: unproject({
+    center: unprojectPoint({
       x: (northWest.x + southEast.x) / 2,
       y: (northWest.y + southEast.y) / 2,
     }),
@@ -82,10 +82,10 @@ export function fitPositions(
 
 /** Moves the map's content by `offset` points, as a drag does. */
 export function panCamera(camera: Camera, offset: Point): Camera {
-  const center = project(camera.center);
+  const center = projectCoordinates(camera.center);
   const worldSize = getWorldSize(camera.zoom);
   return clampCamera({
-    center: unproject({
+    center: unprojectPoint({
       x: center.x - offset.x / worldSize,
       y: center.y - offset.y / worldSize,
     }),
@@ -99,7 +99,7 @@ export function zoomAroundPoint(
   zoomDelta: number,
   focus: Point,
 ): Camera {
-  const zoom = clamp(viewport.camera.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clampValue(viewport.camera.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM);
   const scale = 2 ** (zoom - viewport.camera.zoom);
   const { width, height } = viewport.size;
   const center = toCoordinates(
@@ -124,10 +124,10 @@ export function interpolateCamera(
     Math.abs(zoomDelta) < 0.01
       ? progress
       : (1 - 2 ** (-zoomDelta * progress)) / (1 - 2 ** -zoomDelta);
-  const from = project(start.center);
-  const to = project(end.center);
+  const from = projectCoordinates(start.center);
+  const to = projectCoordinates(end.center);
   return {
-    center: unproject({
+    center: unprojectPoint({
       x: from.x + (to.x - from.x) * centerProgress,
       y: from.y + (to.y - from.y) * centerProgress,
     }),

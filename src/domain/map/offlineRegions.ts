@@ -1,5 +1,10 @@
 import type { Coordinates } from '../types';
-import { getBounds, project, unproject, type Bounds } from './projection';
+import {
+  getBounds,
+  projectCoordinates,
+  unprojectPoint,
+  type Bounds,
+} from './projection';
 
 // Mapbox stores tiles in tile packs. One covers a tile at zoom 0, 6, 11 or 15
 // and its descendants up to the next of those levels. A device holds 750.
@@ -24,7 +29,7 @@ export interface OfflineRegion {
 }
 
 export function getTileIndex(position: Coordinates): TileIndex {
-  const { x, y } = project(position);
+  const { x, y } = projectCoordinates(position);
   return (
     Math.floor(y * TILES_PER_AXIS) * TILES_PER_AXIS +
     Math.floor(x * TILES_PER_AXIS)
@@ -56,7 +61,7 @@ export function findCoveringTiles(
 function getTileBounds(tiles: TileIndex[]): Bounds {
   const corners = tiles.map(getColumnAndRow).flatMap(({ column, row }) =>
     [EDGE_INSET, 1 - EDGE_INSET].map(offset =>
-      unproject({
+      unprojectPoint({
         x: (column + offset) / TILES_PER_AXIS,
         y: (row + offset) / TILES_PER_AXIS,
       }),

@@ -31,14 +31,14 @@ export interface Viewport {
 }
 
 /** Projects to Web Mercator, where the world spans 0 to 1 from the north-west. */
-export function project({ lat, lng }: Coordinates): Point {
+export function projectCoordinates({ lat, lng }: Coordinates): Point {
   return {
     x: lng / 360 + 0.5,
     y: 0.5 - Math.atanh(Math.sin((lat * Math.PI) / 180)) / (2 * Math.PI),
   };
 }
 
-export function unproject({ x, y }: Point): Coordinates {
+export function unprojectPoint({ x, y }: Point): Coordinates {
   return {
     lat: (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI,
     lng: (x - 0.5) * 360,
@@ -54,8 +54,8 @@ export function toScreenPoint(
   coordinates: Coordinates,
   { camera, size }: Viewport,
 ): Point {
-  const point = project(coordinates);
-  const center = project(camera.center);
+  const point = projectCoordinates(coordinates);
+  const center = projectCoordinates(camera.center);
   const worldSize = getWorldSize(camera.zoom);
   return {
     x: (point.x - center.x) * worldSize + size.width / 2,
@@ -67,9 +67,9 @@ export function toCoordinates(
   { x, y }: Point,
   { camera, size }: Viewport,
 ): Coordinates {
-  const center = project(camera.center);
+  const center = projectCoordinates(camera.center);
   const worldSize = getWorldSize(camera.zoom);
-  return unproject({
+  return unprojectPoint({
     x: center.x + (x - size.width / 2) / worldSize,
     y: center.y + (y - size.height / 2) / worldSize,
   });

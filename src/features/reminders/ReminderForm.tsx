@@ -45,7 +45,7 @@ export function ReminderForm({ place, timetable, reminder }: Props) {
   const [settings, setSettings] = useState<ReminderSettings>(
     reminder ?? createInitialSettings(availablePrayers),
   );
-  const { save, status } = useSaveReminder(
+  const { saveReminder, status } = useSaveReminder(
     place,
     linkJumuahToDhuhr(settings, availablePrayers),
   );
@@ -76,7 +76,7 @@ export function ReminderForm({ place, timetable, reminder }: Props) {
         label={t('reminders.settings.save')}
         disabled={!firstAlert}
         isLoading={status === 'saving'}
-        onPress={save}
+        onPress={saveReminder}
       />
     </View>
   );

@@ -20,7 +20,7 @@ export function useSaveReminder(place: Place, settings: ReminderSettings) {
   const [status, setStatus] = useState<'idle' | 'saving' | 'denied'>('idle');
   const isAllowed = !useRemindersState().restrictions.includes('notifications');
 
-  async function save(): Promise<void> {
+  async function saveReminder(): Promise<void> {
     setStatus('saving');
     try {
       if (!(await reminders.saveReminder(place, settings))) {
@@ -42,12 +42,12 @@ export function useSaveReminder(place: Place, settings: ReminderSettings) {
     }
   }
 
-  const completeSave = useEffectEvent(save);
+  const completeSave = useEffectEvent(saveReminder);
   useEffect(() => {
     if (status === 'denied' && isAllowed) {
       completeSave();
     }
   }, [status, isAllowed]);
 
-  return { save, status };
+  return { saveReminder, status };
 }

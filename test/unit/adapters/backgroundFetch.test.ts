@@ -10,7 +10,7 @@ jest.mock('react-native-background-fetch', () => ({
 const { configure, finish, registerHeadlessTask } =
   jest.mocked(BackgroundFetch);
 
-async function register(refresh = jest.fn(async () => {})) {
+async function registerRefresh(refresh = jest.fn(async () => {})) {
   await registerBackgroundRefresh(refresh);
   const [config, onEvent, onTimeout] = configure.mock.lastCall!;
   const [runHeadlessTask] = registerHeadlessTask.mock.lastCall!;
@@ -20,7 +20,7 @@ async function register(refresh = jest.fn(async () => {})) {
 beforeEach(() => jest.resetAllMocks());
 
 test('keeps running on Android after termination and a reboot', async () => {
-  expect((await register()).config).toMatchObject({
+  expect((await registerRefresh()).config).toMatchObject({
     stopOnTerminate: false,
     startOnBoot: true,
     enableHeadless: true,
@@ -28,7 +28,7 @@ test('keeps running on Android after termination and a reboot', async () => {
 });
 
 test('finishes the task only after the refresh', async () => {
-  const { onEvent } = await register();
+  const { onEvent } = await registerRefresh();
   const task = onEvent('task');
   expect(finish).not.toHaveBeenCalled();
 
@@ -37,7 +37,7 @@ test('finishes the task only after the refresh', async () => {
 });
 
 test('finishes the task when the refresh fails', async () => {
-  const { runHeadlessTask } = await register(
+  const { runHeadlessTask } = await registerRefresh(
     jest.fn().mockRejectedValue(new Error('failed')),
   );
 
@@ -48,13 +48,13 @@ test('finishes the task when the refresh fails', async () => {
 });
 
 test('finishes a task that timed out', async () => {
-  (await register()).onTimeout?.('task');
+  (await registerRefresh()).onTimeout?.('task');
 
   expect(finish).toHaveBeenCalledWith('task');
 });
 
 test('finishes a headless task that timed out without another refresh', async () => {
-  const { refresh, runHeadlessTask } = await register();
+  const { refresh, runHeadlessTask } = await registerRefresh();
   await runHeadlessTask({ taskId: 'task', timeout: true });
 
   expect(refresh).not.toHaveBeenCalled();

@@ -12,12 +12,12 @@ beforeAll(async () => {
   ({ repository } = await setUpDirectory(buildSnapshot(places)));
 });
 
-function search(text: string, query: PlaceQuery = {}) {
+function searchPlaces(text: string, query: PlaceQuery = {}) {
   return repository.findPlaces({ text, ...query }, { offset: 0, limit: 50 });
 }
 
 async function findNames(text: string, query?: PlaceQuery): Promise<string[]> {
-  return (await search(text, query)).places.map(place => place.name);
+  return (await searchPlaces(text, query)).places.map(place => place.name);
 }
 
 function getNames(isIncluded: (place: Place) => boolean): string[] {
@@ -67,7 +67,7 @@ test.each([
   ['saan may masjid sa cebu', 'Islamic Center'],
   ['shawarmas', 'Doner Stop'],
 ])('"%s" finds only %s, without a correction', async (text, expectedName) => {
-  const page = await search(text);
+  const page = await searchPlaces(text);
   expect(page.places.map(place => place.name)).toEqual([expectedName]);
   expect(page.correctedText).toBeUndefined();
 });
@@ -121,12 +121,12 @@ test.each([
   ['brasw', 'brassware', 'Marawi Brassware'],
   ['reef rice', 'beef rice', 'Beef & Rice'],
 ])('corrects "%s" to "%s"', async (text, expectedText, expectedName) => {
-  expect((await search(text)).correctedText).toBe(expectedText);
+  expect((await searchPlaces(text)).correctedText).toBe(expectedText);
   expect(await findNames(text)).toContain(expectedName);
 });
 
 test('drops the words after a name that its listing lacks', async () => {
-  expect(await search('golden mosque binondo')).toMatchObject({
+  expect(await searchPlaces('golden mosque binondo')).toMatchObject({
     correctedText: 'golden mosque',
     places: [{ name: 'Golden Mosque' }, { name: 'Abaca Crafts' }],
   });
@@ -157,7 +157,7 @@ test('does not correct a listed word that no place has', async () => {
 });
 
 test('does not correct a word that only the filters exclude', async () => {
-  expect(await search('beef', { category: 'stay' })).toEqual({
+  expect(await searchPlaces('beef', { category: 'stay' })).toEqual({
     places: [],
     totalCount: 0,
   });
@@ -200,7 +200,7 @@ test('no text makes a query throw, and the count agrees with the rows', async ()
   );
   await fc.assert(
     fc.asyncProperty(fc.array(fragment, { maxLength: 6 }), async fragments => {
-      const page = await search(fragments.join(''));
+      const page = await searchPlaces(fragments.join(''));
       expect(page.places).toHaveLength(page.totalCount);
     }),
     { seed: 20270115, numRuns: 500 },
@@ -243,7 +243,7 @@ test('pages of a ranked search hold each match once, in order', async () => {
         .places,
     );
   }
-  expect(pagedPlaces).toEqual((await search('mosque')).places);
+  expect(pagedPlaces).toEqual((await searchPlaces('mosque')).places);
 });
 
 test.each(['beef', 'beeef'])(

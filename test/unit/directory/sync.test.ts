@@ -110,53 +110,64 @@ test('unknown fields and badges of a later server are ignored', async () => {
   expect(await listAllPlaces(repository)).toStrictEqual([cafe]);
 });
 
-function serialize(changes: Partial<Record<keyof Snapshot, unknown>>): string {
+function serializeSnapshot(
+  changes: Partial<Record<keyof Snapshot, unknown>>,
+): string {
   return JSON.stringify({ ...newSnapshot, ...changes });
 }
 
 test.each([
   ['an empty object', '{}'],
   ['null', 'null'],
-  ['truncated JSON', serialize({}).slice(0, -20)],
+  ['truncated JSON', serializeSnapshot({}).slice(0, -20)],
   ['a captive portal’s HTML', '<html>Log in to continue</html>'],
   [
     'a count that differs',
-    serialize({ meta: { ...newSnapshot.meta, placeCount: 2 } }),
+    serializeSnapshot({ meta: { ...newSnapshot.meta, placeCount: 2 } }),
   ],
-  ['a lower version', serialize({ meta: { ...newSnapshot.meta, version: 1 } })],
+  [
+    'a lower version',
+    serializeSnapshot({ meta: { ...newSnapshot.meta, version: 1 } }),
+  ],
   [
     'no places',
-    serialize({ meta: { ...newSnapshot.meta, placeCount: 0 }, places: [] }),
+    serializeSnapshot({
+      meta: { ...newSnapshot.meta, placeCount: 0 },
+      places: [],
+    }),
   ],
-  ['no iqamah list', serialize({ iqamahTimes: undefined })],
+  ['no iqamah list', serializeSnapshot({ iqamahTimes: undefined })],
   [
     'a repeated id',
-    serialize({
+    serializeSnapshot({
       meta: { ...newSnapshot.meta, placeCount: 2 },
       places: [cafe, cafe],
     }),
   ],
   [
     'a place without a name',
-    serialize({ places: [{ ...cafe, name: undefined }] }),
+    serializeSnapshot({ places: [{ ...cafe, name: undefined }] }),
   ],
   [
     'a place without a source',
-    serialize({ places: [{ ...cafe, sourceLabel: undefined }] }),
+    serializeSnapshot({ places: [{ ...cafe, sourceLabel: undefined }] }),
   ],
-  ['a latitude as text', serialize({ places: [{ ...cafe, lat: '14.5' }] })],
-  ['a null phone', serialize({ places: [{ ...cafe, phone: null }] })],
+  [
+    'a latitude as text',
+    serializeSnapshot({ places: [{ ...cafe, lat: '14.5' }] }),
+  ],
+  ['a null phone', serializeSnapshot({ places: [{ ...cafe, phone: null }] })],
   [
     'an unknown category',
-    serialize({ places: [{ ...cafe, category: 'bar' }] }),
+    serializeSnapshot({ places: [{ ...cafe, category: 'bar' }] }),
   ],
   [
     'an impossible iqamah time',
-    serialize({ iqamahTimes: [{ ...isha, time: '25:61' }] }),
+    serializeSnapshot({ iqamahTimes: [{ ...isha, time: '25:61' }] }),
   ],
   [
     'an iqamah row without a time',
-    serialize({ iqamahTimes: [{ ...isha, time: undefined }] }),
+    serializeSnapshot({ iqamahTimes: [{ ...isha, time: undefined }] }),
   ],
 ])(
   'a snapshot with %s leaves the saved directory whole',

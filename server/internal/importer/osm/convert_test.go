@@ -60,7 +60,7 @@ func TestClassify(t *testing.T) {
 		"shop=butcher":                           "business/butcher",
 		"craft=tailor":                           "business/service",
 	} {
-		category, subcategory := classify(newElement(1, tags).Tags)
+		category, subcategory := classifyTags(newElement(1, tags).Tags)
 		assert.Equal(t, expected, string(category)+"/"+subcategory, tags)
 	}
 }

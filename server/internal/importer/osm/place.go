@@ -44,7 +44,7 @@ type converter struct {
 func (converter *converter) convert(element Element, diagnostics *diagnostic.List) (*directory.Place, SkipReason) {
 	tags := element.Tags
 	place := &directory.Place{ID: element.PlaceID, Name: readName(tags)}
-	place.Category, place.Subcategory = classify(tags)
+	place.Category, place.Subcategory = classifyTags(tags)
 	isMosque := place.Category == api.CategoryMosque
 	if !isMosque {
 		place.Badges = readBadges(tags)

@@ -19,8 +19,8 @@ var (
 	shopSubcategories = map[string]string{"yes": "shop", "general": "grocery", "greengrocer": "grocery"}
 )
 
-// classify returns the category and subcategory of an element, or an empty category.
-func classify(tags map[string]string) (api.Category, string) {
+// classifyTags returns the category and subcategory of an element, or an empty category.
+func classifyTags(tags map[string]string) (api.Category, string) {
 	amenity, shop := tags["amenity"], tags["shop"]
 	isMuslim := tags["religion"] == "muslim"
 	switch {

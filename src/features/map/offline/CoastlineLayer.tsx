@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import {
   getWorldSize,
-  project,
+  projectCoordinates,
   type Viewport,
 } from '../../../domain/map/projection';
 import { useColors } from '../../../styles/theme';
@@ -15,7 +15,7 @@ const MIN_GRID_SPACING = 64;
 
 function buildGridPath({ camera, size }: Viewport): string {
   const step = MIN_GRID_SPACING * 2 ** (camera.zoom % 1);
-  const center = project(camera.center);
+  const center = projectCoordinates(camera.center);
   const worldSize = getWorldSize(camera.zoom);
   const left = center.x * worldSize - size.width / 2;
   const top = center.y * worldSize - size.height / 2;

@@ -4,7 +4,7 @@ import {
   getBounds,
   getVisibleBounds,
   getWorldSize,
-  project,
+  projectCoordinates,
   type Bounds,
   type Camera,
   type Point,
@@ -32,7 +32,10 @@ function decodeIsland(deltas: number[]): Island {
     lat += (deltas[index + 1] ?? 0) / coastline.unitsPerDegree;
     positions.push({ lat, lng });
   }
-  return { bounds: getBounds(positions), vertices: positions.map(project) };
+  return {
+    bounds: getBounds(positions),
+    vertices: positions.map(projectCoordinates),
+  };
 }
 
 let decodedIslands: Island[] | undefined;
@@ -53,7 +56,7 @@ function findVisibleIslands(viewport: Viewport): Island[] {
 /** Returns the visible rectangle in Web Mercator. */
 function getVisibleRectangle({ camera, size }: Viewport) {
   const worldSize = getWorldSize(camera.zoom);
-  const center = project(camera.center);
+  const center = projectCoordinates(camera.center);
   const left = center.x - size.width / 2 / worldSize;
   const top = center.y - size.height / 2 / worldSize;
   return { left, top, right: 2 * center.x - left, bottom: 2 * center.y - top };
